@@ -1,0 +1,148 @@
+"""Settings come from the environment and default to values that are safe in production."""
+
+from datetime import timedelta
+from pathlib import Path
+
+import environ
+from celery.schedules import crontab
+
+BASE_DIR = Path(__file__).resolve().parent.parent
+
+env = environ.Env()
+
+SECRET_KEY = env.str("SECRET_KEY")
+DEBUG = env.bool("DEBUG", default=False)
+ALLOWED_HOSTS = env.list("ALLOWED_HOSTS")
+PUBLIC_URL = env.str("PUBLIC_URL", default=f"https://{ALLOWED_HOSTS[0]}")
+
+INSTALLED_APPS = [
+    "django.contrib.auth",
+    "django.contrib.contenttypes",
+    "django.contrib.postgres",
+    "rest_framework",
+    "django_filters",
+    "drf_spectacular",
+    "wrenchline.core",
+    "wrenchline.accounts",
+    "wrenchline.objects",
+    "wrenchline.codes",
+    "wrenchline.presets",
+    "wrenchline.plans",
+    "wrenchline.orders",
+    "wrenchline.events",
+    "wrenchline.resources",
+    "wrenchline.attachments",
+    "wrenchline.selections",
+    "wrenchline.generation",
+    "wrenchline.lifecycle",
+    "wrenchline.history",
+    "wrenchline.documents",
+    "wrenchline.delivery",
+    "wrenchline.reports",
+    "wrenchline.imports",
+    "wrenchline.sync",
+    "wrenchline.diagnostics",
+]
+
+MIDDLEWARE = [
+    "django.middleware.security.SecurityMiddleware",
+    "django.middleware.common.CommonMiddleware",
+]
+
+ROOT_URLCONF = "config.urls"
+ASGI_APPLICATION = "config.asgi.application"
+APPEND_SLASH = False
+TEMPLATES = [{"BACKEND": "django.template.backends.django.DjangoTemplates", "APP_DIRS": True}]
+
+TIME_ZONE = "UTC"
+USE_I18N = False
+
+# Storage
+
+DATABASES = {"default": env.db_url("DATABASE_URL")}
+DATABASES["default"].setdefault("OPTIONS", {}).update(
+    pool={"min_size": 1, "max_size": env.int("DATABASE_POOL_SIZE", default=10), "timeout": 10},
+    options="-c lock_timeout=10s",
+)
+DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
+DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
+
+MEDIA_ROOT = env.str("MEDIA_ROOT", default=str(BASE_DIR / "media"))
+DATA_UPLOAD_MAX_MEMORY_SIZE = 5 * 1024 * 1024
+
+# Accounts
+
+AUTH_USER_MODEL = "accounts.User"
+AUTH_PASSWORD_VALIDATORS = [
+    {
+        "NAME": "django.contrib.auth.password_validation.UserAttributeSimilarityValidator",
+        "OPTIONS": {"user_attributes": ["email", "display_name"]},
+    },
+    {"NAME": "django.contrib.auth.password_validation.MinimumLengthValidator"},
+    {"NAME": "django.contrib.auth.password_validation.CommonPasswordValidator"},
+    {"NAME": "django.contrib.auth.password_validation.NumericPasswordValidator"},
+]
+SIMPLE_JWT = {
+    "ACCESS_TOKEN_LIFETIME": timedelta(minutes=30),
+    "REFRESH_TOKEN_LIFETIME": timedelta(days=30),
+}
+
+# API
+
+REST_FRAMEWORK = {
+    "DEFAULT_AUTHENTICATION_CLASSES": ["wrenchline.accounts.tokens.SessionTokenAuthentication"],
+    "DEFAULT_PERMISSION_CLASSES": ["wrenchline.core.permissions.RolePermission"],
+    "DEFAULT_PARSER_CLASSES": ["wrenchline.core.encoding.JsonParser"],
+    "DEFAULT_RENDERER_CLASSES": ["wrenchline.core.encoding.JsonRenderer"],
+    "DEFAULT_CONTENT_NEGOTIATION_CLASS": "wrenchline.core.encoding.JsonNegotiation",
+    "DEFAULT_FILTER_BACKENDS": ["django_filters.rest_framework.DjangoFilterBackend"],
+    "DEFAULT_PAGINATION_CLASS": "wrenchline.core.pagination.OffsetPagination",
+    "DEFAULT_METADATA_CLASS": None,
+    "DEFAULT_SCHEMA_CLASS": "wrenchline.core.openapi.ApiSchema",
+    "EXCEPTION_HANDLER": "wrenchline.core.errors.handle_exception",
+    "TEST_REQUEST_DEFAULT_FORMAT": "json",
+}
+SPECTACULAR_SETTINGS = {
+    "TITLE": "Wrenchline API",
+    "VERSION": "1.0.0",
+    "COMPONENT_SPLIT_REQUEST": True,
+    # Without the default hook, enums stay inline and need no generated component names.
+    "POSTPROCESSING_HOOKS": [],
+    "GET_LIB_DOC_EXCLUDES": "wrenchline.core.openapi.get_undocumented_classes",
+    "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
+}
+
+# Mail
+
+vars().update(env.email_url("EMAIL_URL", default="smtp://localhost:25"))
+EMAIL_TIMEOUT = 20
+DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL", default="Wrenchline <wrenchline@localhost>")
+
+# Background jobs and live updates
+
+REDIS_URL = env.str("REDIS_URL", default="redis://localhost:6379/0")
+# Installations that share one Redis server need distinct prefixes.
+REDIS_KEY_PREFIX = env.str("REDIS_KEY_PREFIX", default="wrenchline")
+
+CELERY_BROKER_URL = REDIS_URL
+CELERY_BROKER_TRANSPORT_OPTIONS = {"global_keyprefix": f"{REDIS_KEY_PREFIX}:"}
+CELERY_BROKER_CONNECTION_MAX_RETRIES = None
+CELERY_TASK_IGNORE_RESULT = True
+CELERY_TASK_PUBLISH_RETRY = False
+CELERY_WORKER_ENABLE_REMOTE_CONTROL = False
+CELERY_BEAT_SCHEDULE = {
+    # Hourly, so that every time zone is served soon after its midnight.
+    "generate-orders": {
+        "task": "wrenchline.generation.tasks.generate_all_orders",
+        "schedule": crontab(minute=1),
+    },
+}
+
+LOGGING = {
+    "version": 1,
+    "disable_existing_loggers": False,
+    "formatters": {"default": {"format": "%(asctime)s %(levelname)s %(name)s %(message)s"}},
+    "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "default"}},
+    "root": {"handlers": ["console"], "level": "WARNING"},
+    "loggers": {"django": {"handlers": [], "level": "ERROR"}},
+}

@@ -1,0 +1,2483 @@
+openapi: 3.0.3
+info:
+  title: Wrenchline API
+  version: 1.0.0
+paths:
+  /auth/login:
+    post:
+      operationId: auth_login_create
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CredentialsRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/refresh:
+    post:
+      operationId: auth_refresh_create
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RefreshRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /generate:
+    post:
+      operationId: generate_create
+      description: Creates the orders of all plans that have fallen due.
+      tags:
+      - generate
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GenerationResult'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /objects:
+    get:
+      operationId: objects_list
+      parameters:
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - name: offset
+        required: false
+        in: query
+        description: The initial index from which to return the results.
+        schema:
+          type: integer
+      - in: query
+        name: parentId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: status
+        schema:
+          type: string
+          x-spec-enum-id: 8000d51e36c28214
+          enum:
+          - active
+          - out_of_service
+          - retired
+      - in: query
+        name: type
+        schema:
+          type: string
+          x-spec-enum-id: dac7b404e65c21d7
+          enum:
+          - assembly
+          - building
+          - machine
+          - measuring_instrument
+          - other
+          - plant
+          - site
+          - tool
+      tags:
+      - objects
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedMaintenanceObjectList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: objects_create
+      tags:
+      - objects
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MaintenanceObjectRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MaintenanceObject'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /objects/{id}:
+    get:
+      operationId: objects_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - objects
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MaintenanceObject'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: objects_partial_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - objects
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedMaintenanceObjectRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MaintenanceObject'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: objects_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - objects
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /orders:
+    get:
+      operationId: orders_list
+      parameters:
+      - in: query
+        name: assigneeId
+        schema:
+          type: string
+          format: uuid
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: objectId
+        schema:
+          type: string
+          format: uuid
+      - name: offset
+        required: false
+        in: query
+        description: The initial index from which to return the results.
+        schema:
+          type: integer
+      - in: query
+        name: planId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: status
+        schema:
+          type: string
+          x-spec-enum-id: 17df5821913ba56e
+          enum:
+          - cancelled
+          - done
+          - in_progress
+          - open
+      - in: query
+        name: tab
+        schema:
+          type: string
+          enum:
+          - done
+          - due
+          - open
+          - overdue
+      tags:
+      - orders
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedWorkOrderList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: orders_create
+      tags:
+      - orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/WorkOrderRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkOrder'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /orders/{id}:
+    get:
+      operationId: orders_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orders
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkOrder'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: orders_partial_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedWorkOrderRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkOrder'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /orders/{id}/cancel:
+    post:
+      operationId: orders_cancel_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CancellationRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkOrder'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /orders/{id}/codes:
+    post:
+      operationId: orders_codes_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OrderCodesRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkOrder'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /orders/{id}/complete:
+    post:
+      operationId: orders_complete_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OrderCodesRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkOrder'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /orders/{id}/start:
+    post:
+      operationId: orders_start_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orders
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkOrder'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /orders/{id}/step:
+    post:
+      operationId: orders_step_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StepChangeRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkOrder'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /organisation:
+    post:
+      operationId: organisation_create
+      tags:
+      - organisation
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OrganisationRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Organisation'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /plans:
+    get:
+      operationId: plans_list
+      parameters:
+      - in: query
+        name: active
+        schema:
+          type: boolean
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: objectId
+        schema:
+          type: string
+          format: uuid
+      - name: offset
+        required: false
+        in: query
+        description: The initial index from which to return the results.
+        schema:
+          type: integer
+      tags:
+      - plans
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedMaintenancePlanList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: plans_create
+      tags:
+      - plans
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MaintenancePlanRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MaintenancePlan'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /plans/{id}:
+    get:
+      operationId: plans_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - plans
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MaintenancePlan'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: plans_partial_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - plans
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedMaintenancePlanRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MaintenancePlan'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: plans_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - plans
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /plans/preview:
+    post:
+      operationId: plans_preview_create
+      description: Returns the next four due dates of a schedule, and stores nothing.
+      tags:
+      - plans
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PlanPreviewRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DueDates'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sync:
+    post:
+      operationId: sync_create
+      description: Applies operations in order. Those after a `failed` one are not
+        run.
+      tags:
+      - sync
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PushRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PushResult'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sync/changes:
+    get:
+      operationId: sync_changes_retrieve
+      description: Returns the records that changed after `cursor`, or all current
+        ones without it.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          default: ''
+          maxLength: 150
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 20000
+          minimum: 1
+          default: 5000
+      tags:
+      - sync
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChangePage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+components:
+  schemas:
+    CancellationRequest:
+      type: object
+      properties:
+        note:
+          type: string
+          minLength: 1
+          maxLength: 4000
+      required:
+      - note
+    ChangePage:
+      type: object
+      properties:
+        cursor:
+          type: string
+          description: Pass this to get the changes after this page.
+        hasMore:
+          type: boolean
+        reset:
+          type: boolean
+          description: This page starts a new replica.
+        totalCount:
+          type: integer
+          nullable: true
+          description: With `reset`, the number of records on all pages.
+        organisation:
+          allOf:
+          - $ref: '#/components/schemas/Organisation'
+          nullable: true
+          description: Null if nothing changed.
+        records:
+          $ref: '#/components/schemas/ChangedRecords'
+        tombstones:
+          type: array
+          items:
+            $ref: '#/components/schemas/Tombstone'
+      required:
+      - cursor
+      - hasMore
+      - organisation
+      - records
+      - reset
+      - tombstones
+      - totalCount
+    ChangedRecords:
+      type: object
+      properties:
+        users:
+          type: array
+          items:
+            $ref: '#/components/schemas/User'
+        objects:
+          type: array
+          items:
+            $ref: '#/components/schemas/MaintenanceObject'
+        changes:
+          type: array
+          items:
+            $ref: '#/components/schemas/ObjectChange'
+        codes:
+          type: array
+          items:
+            $ref: '#/components/schemas/Code'
+        plans:
+          type: array
+          items:
+            $ref: '#/components/schemas/MaintenancePlan'
+        orders:
+          type: array
+          items:
+            $ref: '#/components/schemas/WorkOrder'
+      required:
+      - changes
+      - codes
+      - objects
+      - orders
+      - plans
+      - users
+    Code:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        version:
+          type: integer
+          readOnly: true
+        orgId:
+          type: string
+          format: uuid
+          readOnly: true
+        list:
+          enum:
+          - cause
+          - fault
+          - feedback
+          type: string
+          x-spec-enum-id: 3c287993ebeeff17
+        code:
+          type: string
+          maxLength: 20
+        text:
+          type: string
+          maxLength: 120
+        active:
+          type: boolean
+      required:
+      - active
+      - code
+      - id
+      - list
+      - orgId
+      - text
+      - version
+    CredentialsRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        password:
+          type: string
+          minLength: 1
+          maxLength: 256
+      required:
+      - email
+      - password
+    DueDates:
+      type: object
+      properties:
+        dueDates:
+          type: array
+          items:
+            type: string
+            format: date
+      required:
+      - dueDates
+    Error:
+      type: object
+      properties:
+        code:
+          type: string
+        message:
+          type: string
+        fields:
+          type: object
+          additionalProperties:
+            type: array
+            items:
+              type: string
+      required:
+      - code
+      - fields
+      - message
+    GenerationResult:
+      type: object
+      properties:
+        createdCount:
+          type: integer
+      required:
+      - createdCount
+    MaintenanceObject:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        version:
+          type: integer
+          readOnly: true
+        orgId:
+          type: string
+          format: uuid
+          readOnly: true
+        parentId:
+          type: string
+          format: uuid
+          nullable: true
+        code:
+          type: string
+          maxLength: 20
+        name:
+          type: string
+          maxLength: 120
+        type:
+          enum:
+          - site
+          - building
+          - plant
+          - assembly
+          - machine
+          - tool
+          - measuring_instrument
+          - other
+          type: string
+          x-spec-enum-id: dac7b404e65c21d7
+        status:
+          enum:
+          - active
+          - out_of_service
+          - retired
+          type: string
+          x-spec-enum-id: 8000d51e36c28214
+        manufacturer:
+          type: string
+          maxLength: 120
+        serialNo:
+          type: string
+          maxLength: 120
+        notes:
+          type: string
+          maxLength: 4000
+        navX:
+          type: number
+          format: double
+          nullable: true
+        navY:
+          type: number
+          format: double
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        updatedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        lastEventAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        calibrationResult:
+          enum:
+          - not_required
+          - never
+          - passed
+          - failed
+          type: string
+          x-spec-enum-id: 9976b5b313bc90fe
+          readOnly: true
+        calibratedUntil:
+          type: string
+          format: date
+          readOnly: true
+          nullable: true
+      required:
+      - calibratedUntil
+      - calibrationResult
+      - code
+      - createdAt
+      - id
+      - lastEventAt
+      - manufacturer
+      - name
+      - navX
+      - navY
+      - notes
+      - orgId
+      - parentId
+      - serialNo
+      - status
+      - type
+      - updatedAt
+      - version
+    MaintenanceObjectRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        parentId:
+          type: string
+          format: uuid
+          nullable: true
+        code:
+          type: string
+          minLength: 1
+          maxLength: 20
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        type:
+          enum:
+          - site
+          - building
+          - plant
+          - assembly
+          - machine
+          - tool
+          - measuring_instrument
+          - other
+          type: string
+          x-spec-enum-id: dac7b404e65c21d7
+        status:
+          enum:
+          - active
+          - out_of_service
+          - retired
+          type: string
+          x-spec-enum-id: 8000d51e36c28214
+        manufacturer:
+          type: string
+          maxLength: 120
+        serialNo:
+          type: string
+          maxLength: 120
+        notes:
+          type: string
+          maxLength: 4000
+        navX:
+          type: number
+          format: double
+          nullable: true
+        navY:
+          type: number
+          format: double
+          nullable: true
+      required:
+      - code
+      - name
+      - type
+    MaintenancePlan:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        version:
+          type: integer
+          readOnly: true
+        objectId:
+          type: string
+          format: uuid
+        title:
+          type: string
+          maxLength: 120
+        kind:
+          enum:
+          - inspection
+          - maintenance
+          type: string
+          x-spec-enum-id: df048b31f23e65fd
+        intervalValue:
+          type: integer
+          maximum: 999
+          minimum: 1
+        intervalUnit:
+          enum:
+          - day
+          - week
+          - month
+          - year
+          type: string
+          x-spec-enum-id: cf8e742c49e533bc
+        scheduleBasis:
+          enum:
+          - due_date
+          - completion_date
+          type: string
+          x-spec-enum-id: b6447fc1694011d4
+        startDate:
+          type: string
+          format: date
+        leadDays:
+          type: integer
+          maximum: 90
+          minimum: 0
+        nextDue:
+          type: string
+          format: date
+          readOnly: true
+        lastGenerated:
+          type: string
+          format: date
+          readOnly: true
+          nullable: true
+        steps:
+          type: array
+          items:
+            $ref: '#/components/schemas/PlanStep'
+        defaultAssigneeId:
+          type: string
+          format: uuid
+          nullable: true
+        output:
+          enum:
+          - none
+          - print
+          - email
+          - both
+          type: string
+          x-spec-enum-id: 923bc9d63df15528
+        recipientGroupId:
+          type: string
+          format: uuid
+          nullable: true
+        printerId:
+          type: string
+          format: uuid
+          nullable: true
+        active:
+          type: boolean
+        isCalibration:
+          type: boolean
+          default: false
+        certificateDate:
+          type: string
+          format: date
+          nullable: true
+      required:
+      - active
+      - certificateDate
+      - defaultAssigneeId
+      - id
+      - intervalUnit
+      - intervalValue
+      - isCalibration
+      - kind
+      - lastGenerated
+      - leadDays
+      - nextDue
+      - objectId
+      - output
+      - printerId
+      - recipientGroupId
+      - scheduleBasis
+      - startDate
+      - steps
+      - title
+      - version
+    MaintenancePlanRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        objectId:
+          type: string
+          format: uuid
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        kind:
+          enum:
+          - inspection
+          - maintenance
+          type: string
+          x-spec-enum-id: df048b31f23e65fd
+        intervalValue:
+          type: integer
+          maximum: 999
+          minimum: 1
+        intervalUnit:
+          enum:
+          - day
+          - week
+          - month
+          - year
+          type: string
+          x-spec-enum-id: cf8e742c49e533bc
+        scheduleBasis:
+          enum:
+          - due_date
+          - completion_date
+          type: string
+          x-spec-enum-id: b6447fc1694011d4
+        startDate:
+          type: string
+          format: date
+        leadDays:
+          type: integer
+          maximum: 90
+          minimum: 0
+        steps:
+          type: array
+          items:
+            $ref: '#/components/schemas/PlanStepRequest'
+        defaultAssigneeId:
+          type: string
+          format: uuid
+          nullable: true
+        output:
+          enum:
+          - none
+          - print
+          - email
+          - both
+          type: string
+          x-spec-enum-id: 923bc9d63df15528
+        recipientGroupId:
+          type: string
+          format: uuid
+          nullable: true
+        printerId:
+          type: string
+          format: uuid
+          nullable: true
+        active:
+          type: boolean
+        isCalibration:
+          type: boolean
+          default: false
+        certificateDate:
+          type: string
+          format: date
+          nullable: true
+      required:
+      - intervalUnit
+      - intervalValue
+      - kind
+      - objectId
+      - startDate
+      - title
+    MenuEntry:
+      type: object
+      properties:
+        id:
+          type: string
+          maxLength: 40
+        hidden:
+          type: boolean
+          default: false
+      required:
+      - hidden
+      - id
+    ObjectChange:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        version:
+          type: integer
+          readOnly: true
+        objectId:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - move
+          - status
+          - plan_schedule
+          type: string
+          x-spec-enum-id: 546b3be987eeada0
+        planTitle:
+          type: string
+          maxLength: 120
+        oldValue:
+          type: string
+        newValue:
+          type: string
+        changedBy:
+          type: string
+          format: uuid
+          nullable: true
+        changedAt:
+          type: string
+          format: date-time
+      required:
+      - changedAt
+      - changedBy
+      - id
+      - kind
+      - newValue
+      - objectId
+      - oldValue
+      - planTitle
+      - version
+    OperationRequest:
+      oneOf:
+      - $ref: '#/components/schemas/OrderStartOperationRequest'
+      - $ref: '#/components/schemas/OrderStepOperationRequest'
+      - $ref: '#/components/schemas/OrderCodesOperationRequest'
+      - $ref: '#/components/schemas/OrderCompleteOperationRequest'
+      - $ref: '#/components/schemas/OrderCancelOperationRequest'
+      discriminator:
+        propertyName: type
+        mapping:
+          order.start: '#/components/schemas/OrderStartOperationRequest'
+          order.step: '#/components/schemas/OrderStepOperationRequest'
+          order.codes: '#/components/schemas/OrderCodesOperationRequest'
+          order.complete: '#/components/schemas/OrderCompleteOperationRequest'
+          order.cancel: '#/components/schemas/OrderCancelOperationRequest'
+    OperationResult:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        status:
+          enum:
+          - applied
+          - rejected
+          - failed
+          type: string
+          x-spec-enum-id: beceff159bcdff62
+        conflict:
+          type: boolean
+        error:
+          allOf:
+          - $ref: '#/components/schemas/Error'
+          nullable: true
+      required:
+      - conflict
+      - error
+      - id
+      - status
+    OrderCancelOperationRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - order.cancel
+          type: string
+          x-spec-enum-id: 3b70982f6ab881e0
+        recordId:
+          type: string
+          format: uuid
+          description: The record that the operation creates or changes.
+        baseVersion:
+          type: integer
+          minimum: 0
+          nullable: true
+          description: The version of the affected order that the device held.
+        recordedAt:
+          type: string
+          format: date-time
+          description: The device time of the entry.
+        payload:
+          $ref: '#/components/schemas/CancellationRequest'
+      required:
+      - id
+      - payload
+      - recordId
+      - type
+    OrderCodesOperationRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - order.codes
+          type: string
+          x-spec-enum-id: e9243ce10daf17c1
+        recordId:
+          type: string
+          format: uuid
+          description: The record that the operation creates or changes.
+        baseVersion:
+          type: integer
+          minimum: 0
+          nullable: true
+          description: The version of the affected order that the device held.
+        recordedAt:
+          type: string
+          format: date-time
+          description: The device time of the entry.
+        payload:
+          $ref: '#/components/schemas/OrderCodesRequest'
+      required:
+      - id
+      - payload
+      - recordId
+      - type
+    OrderCodesRequest:
+      type: object
+      description: Changes the codes that are present.
+      properties:
+        causeCodeId:
+          type: string
+          format: uuid
+          nullable: true
+        faultCodeId:
+          type: string
+          format: uuid
+          nullable: true
+        feedbackCodeId:
+          type: string
+          format: uuid
+          nullable: true
+    OrderCompleteOperationRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - order.complete
+          type: string
+          x-spec-enum-id: 3b691465989879ed
+        recordId:
+          type: string
+          format: uuid
+          description: The record that the operation creates or changes.
+        baseVersion:
+          type: integer
+          minimum: 0
+          nullable: true
+          description: The version of the affected order that the device held.
+        recordedAt:
+          type: string
+          format: date-time
+          description: The device time of the entry.
+        payload:
+          $ref: '#/components/schemas/OrderCodesRequest'
+      required:
+      - id
+      - payload
+      - recordId
+      - type
+    OrderStartOperationRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - order.start
+          type: string
+          x-spec-enum-id: 55ec1e800b97850c
+        recordId:
+          type: string
+          format: uuid
+          description: The record that the operation creates or changes.
+        baseVersion:
+          type: integer
+          minimum: 0
+          nullable: true
+          description: The version of the affected order that the device held.
+        recordedAt:
+          type: string
+          format: date-time
+          description: The device time of the entry.
+      required:
+      - id
+      - recordId
+      - type
+    OrderStepOperationRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - order.step
+          type: string
+          x-spec-enum-id: e5271981b406ca4a
+        recordId:
+          type: string
+          format: uuid
+          description: The record that the operation creates or changes.
+        baseVersion:
+          type: integer
+          minimum: 0
+          nullable: true
+          description: The version of the affected order that the device held.
+        recordedAt:
+          type: string
+          format: date-time
+          description: The device time of the entry.
+        payload:
+          $ref: '#/components/schemas/StepChangeRequest'
+      required:
+      - id
+      - payload
+      - recordId
+      - type
+    Organisation:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        version:
+          type: integer
+          readOnly: true
+        name:
+          type: string
+          maxLength: 120
+        timeZone:
+          type: string
+          maxLength: 64
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - createdAt
+      - id
+      - name
+      - timeZone
+      - version
+    OrganisationRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        timeZone:
+          type: string
+          minLength: 1
+          maxLength: 64
+      required:
+      - name
+      - timeZone
+    PaginatedMaintenanceObjectList:
+      type: object
+      required:
+      - count
+      - results
+      properties:
+        count:
+          type: integer
+          example: 123
+        next:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?offset=400&limit=100
+        previous:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?offset=200&limit=100
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/MaintenanceObject'
+    PaginatedMaintenancePlanList:
+      type: object
+      required:
+      - count
+      - results
+      properties:
+        count:
+          type: integer
+          example: 123
+        next:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?offset=400&limit=100
+        previous:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?offset=200&limit=100
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/MaintenancePlan'
+    PaginatedWorkOrderList:
+      type: object
+      required:
+      - count
+      - results
+      properties:
+        count:
+          type: integer
+          example: 123
+        next:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?offset=400&limit=100
+        previous:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?offset=200&limit=100
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/WorkOrder'
+    PatchedMaintenanceObjectRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        parentId:
+          type: string
+          format: uuid
+          nullable: true
+        code:
+          type: string
+          minLength: 1
+          maxLength: 20
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        type:
+          enum:
+          - site
+          - building
+          - plant
+          - assembly
+          - machine
+          - tool
+          - measuring_instrument
+          - other
+          type: string
+          x-spec-enum-id: dac7b404e65c21d7
+        status:
+          enum:
+          - active
+          - out_of_service
+          - retired
+          type: string
+          x-spec-enum-id: 8000d51e36c28214
+        manufacturer:
+          type: string
+          maxLength: 120
+        serialNo:
+          type: string
+          maxLength: 120
+        notes:
+          type: string
+          maxLength: 4000
+        navX:
+          type: number
+          format: double
+          nullable: true
+        navY:
+          type: number
+          format: double
+          nullable: true
+    PatchedMaintenancePlanRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        objectId:
+          type: string
+          format: uuid
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        kind:
+          enum:
+          - inspection
+          - maintenance
+          type: string
+          x-spec-enum-id: df048b31f23e65fd
+        intervalValue:
+          type: integer
+          maximum: 999
+          minimum: 1
+        intervalUnit:
+          enum:
+          - day
+          - week
+          - month
+          - year
+          type: string
+          x-spec-enum-id: cf8e742c49e533bc
+        scheduleBasis:
+          enum:
+          - due_date
+          - completion_date
+          type: string
+          x-spec-enum-id: b6447fc1694011d4
+        startDate:
+          type: string
+          format: date
+        leadDays:
+          type: integer
+          maximum: 90
+          minimum: 0
+        steps:
+          type: array
+          items:
+            $ref: '#/components/schemas/PlanStepRequest'
+        defaultAssigneeId:
+          type: string
+          format: uuid
+          nullable: true
+        output:
+          enum:
+          - none
+          - print
+          - email
+          - both
+          type: string
+          x-spec-enum-id: 923bc9d63df15528
+        recipientGroupId:
+          type: string
+          format: uuid
+          nullable: true
+        printerId:
+          type: string
+          format: uuid
+          nullable: true
+        active:
+          type: boolean
+        isCalibration:
+          type: boolean
+          default: false
+        certificateDate:
+          type: string
+          format: date
+          nullable: true
+    PatchedWorkOrderRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        objectId:
+          type: string
+          format: uuid
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        description:
+          type: string
+          maxLength: 4000
+        kind:
+          enum:
+          - inspection
+          - maintenance
+          type: string
+          x-spec-enum-id: df048b31f23e65fd
+        dueDate:
+          type: string
+          format: date
+        assigneeId:
+          type: string
+          format: uuid
+          nullable: true
+        steps:
+          type: array
+          items:
+            $ref: '#/components/schemas/PlanStepRequest'
+          writeOnly: true
+          description: The checklist of a new order. It cannot be changed later.
+        causeCodeId:
+          type: string
+          format: uuid
+          nullable: true
+        faultCodeId:
+          type: string
+          format: uuid
+          nullable: true
+        feedbackCodeId:
+          type: string
+          format: uuid
+          nullable: true
+    PlanPreviewRequest:
+      type: object
+      description: A schedule as typed in the editor. `planId` names the plan being
+        edited, if any.
+      properties:
+        planId:
+          type: string
+          format: uuid
+        intervalValue:
+          type: integer
+          maximum: 999
+          minimum: 1
+        intervalUnit:
+          enum:
+          - day
+          - week
+          - month
+          - year
+          type: string
+          x-spec-enum-id: cf8e742c49e533bc
+        scheduleBasis:
+          enum:
+          - due_date
+          - completion_date
+          type: string
+          x-spec-enum-id: b6447fc1694011d4
+        startDate:
+          type: string
+          format: date
+      required:
+      - intervalUnit
+      - intervalValue
+      - startDate
+    PlanStep:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        text:
+          type: string
+          maxLength: 500
+        measurement:
+          allOf:
+          - $ref: '#/components/schemas/StepMeasurement'
+          nullable: true
+      required:
+      - id
+      - measurement
+      - text
+    PlanStepRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        text:
+          type: string
+          minLength: 1
+          maxLength: 500
+        measurement:
+          allOf:
+          - $ref: '#/components/schemas/StepMeasurementRequest'
+          nullable: true
+      required:
+      - text
+    PreviousReading:
+      type: object
+      properties:
+        value:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,6})?$
+        recordedAt:
+          type: string
+          format: date-time
+      required:
+      - recordedAt
+      - value
+    PreviousReadingRequest:
+      type: object
+      properties:
+        value:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,6})?$
+        recordedAt:
+          type: string
+          format: date-time
+      required:
+      - recordedAt
+      - value
+    PushRequest:
+      type: object
+      properties:
+        operations:
+          type: array
+          items:
+            $ref: '#/components/schemas/OperationRequest'
+          maxItems: 500
+      required:
+      - operations
+    PushResult:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/OperationResult'
+      required:
+      - results
+    RefreshRequest:
+      type: object
+      properties:
+        refresh:
+          type: string
+          minLength: 1
+      required:
+      - refresh
+    Session:
+      type: object
+      properties:
+        access:
+          type: string
+        refresh:
+          type: string
+        user:
+          $ref: '#/components/schemas/User'
+      required:
+      - access
+      - refresh
+      - user
+    StepChangeRequest:
+      type: object
+      description: Changes the fields that are present. `done` is short for the outcome
+        `ok` or null.
+      properties:
+        stepId:
+          type: string
+          format: uuid
+        done:
+          type: boolean
+        outcome:
+          enum:
+          - ok
+          - not_ok
+          - not_applicable
+          - null
+          type: string
+          x-spec-enum-id: 1062c78b6909b949
+          nullable: true
+        note:
+          type: string
+          maxLength: 4000
+      required:
+      - stepId
+    StepMeasurement:
+      type: object
+      properties:
+        unit:
+          type: string
+          default: ''
+          maxLength: 20
+        lowerLimit:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,6})?$
+          nullable: true
+        upperLimit:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,6})?$
+          nullable: true
+      required:
+      - lowerLimit
+      - unit
+      - upperLimit
+    StepMeasurementRequest:
+      type: object
+      properties:
+        unit:
+          type: string
+          default: ''
+          maxLength: 20
+        lowerLimit:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,6})?$
+          nullable: true
+        upperLimit:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,6})?$
+          nullable: true
+    StepResult:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        text:
+          type: string
+          maxLength: 500
+        measurement:
+          allOf:
+          - $ref: '#/components/schemas/StepMeasurement'
+          nullable: true
+        previousReading:
+          allOf:
+          - $ref: '#/components/schemas/PreviousReading'
+          nullable: true
+        done:
+          type: boolean
+        outcome:
+          enum:
+          - ok
+          - not_ok
+          - not_applicable
+          - null
+          type: string
+          x-spec-enum-id: 1062c78b6909b949
+          nullable: true
+        note:
+          type: string
+        markedBy:
+          type: string
+          format: uuid
+          nullable: true
+        markedAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - done
+      - id
+      - markedAt
+      - markedBy
+      - measurement
+      - note
+      - outcome
+      - previousReading
+      - text
+    StepResultRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        text:
+          type: string
+          minLength: 1
+          maxLength: 500
+        measurement:
+          allOf:
+          - $ref: '#/components/schemas/StepMeasurementRequest'
+          nullable: true
+        previousReading:
+          allOf:
+          - $ref: '#/components/schemas/PreviousReadingRequest'
+          nullable: true
+        done:
+          type: boolean
+        outcome:
+          enum:
+          - ok
+          - not_ok
+          - not_applicable
+          - null
+          type: string
+          x-spec-enum-id: 1062c78b6909b949
+          nullable: true
+        note:
+          type: string
+        markedBy:
+          type: string
+          format: uuid
+          nullable: true
+        markedAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - done
+      - markedAt
+      - markedBy
+      - note
+      - outcome
+      - previousReading
+      - text
+    Tombstone:
+      type: object
+      properties:
+        table:
+          enum:
+          - users
+          - objects
+          - changes
+          - codes
+          - plans
+          - orders
+          type: string
+          x-spec-enum-id: e0a3f1162d9178ba
+        id:
+          type: string
+          format: uuid
+      required:
+      - id
+      - table
+    User:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        version:
+          type: integer
+          readOnly: true
+        orgId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        email:
+          type: string
+          format: email
+          readOnly: true
+          nullable: true
+        displayName:
+          type: string
+          maxLength: 120
+        role:
+          enum:
+          - admin
+          - planner
+          - technician
+          type: string
+          x-spec-enum-id: 437a463f341fdaa0
+        active:
+          type: boolean
+        invitationPending:
+          type: boolean
+          readOnly: true
+        menuConfig:
+          type: array
+          items:
+            $ref: '#/components/schemas/MenuEntry'
+      required:
+      - active
+      - displayName
+      - email
+      - id
+      - invitationPending
+      - menuConfig
+      - orgId
+      - role
+      - version
+    WorkOrder:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        version:
+          type: integer
+          readOnly: true
+        number:
+          type: integer
+          readOnly: true
+        objectId:
+          type: string
+          format: uuid
+        planId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        title:
+          type: string
+          maxLength: 120
+        description:
+          type: string
+          maxLength: 4000
+        kind:
+          enum:
+          - inspection
+          - maintenance
+          type: string
+          x-spec-enum-id: df048b31f23e65fd
+        isCalibration:
+          type: boolean
+          readOnly: true
+        dueDate:
+          type: string
+          format: date
+        skippedCycleCount:
+          type: integer
+          readOnly: true
+        assigneeId:
+          type: string
+          format: uuid
+          nullable: true
+        status:
+          enum:
+          - open
+          - in_progress
+          - done
+          - cancelled
+          type: string
+          x-spec-enum-id: 17df5821913ba56e
+          readOnly: true
+          default: open
+        stepResults:
+          type: array
+          items:
+            $ref: '#/components/schemas/StepResult'
+          readOnly: true
+        hasFailedStep:
+          type: boolean
+          readOnly: true
+        hasOutOfLimit:
+          type: boolean
+          readOnly: true
+        causeCodeId:
+          type: string
+          format: uuid
+          nullable: true
+        faultCodeId:
+          type: string
+          format: uuid
+          nullable: true
+        feedbackCodeId:
+          type: string
+          format: uuid
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        startedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        startedBy:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        completedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        completedBy:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        cancelledAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        cancelledBy:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        cancelNote:
+          type: string
+          readOnly: true
+        receivedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        recipientGroupId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        emailStatus:
+          enum:
+          - none
+          - pending
+          - sent
+          - failed
+          type: string
+          x-spec-enum-id: ce4478bd7fa886a6
+          readOnly: true
+        emailError:
+          type: string
+          readOnly: true
+        pdfSentAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        printerId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        toPrint:
+          type: boolean
+          readOnly: true
+      required:
+      - assigneeId
+      - cancelNote
+      - cancelledAt
+      - cancelledBy
+      - causeCodeId
+      - completedAt
+      - completedBy
+      - createdAt
+      - description
+      - dueDate
+      - emailError
+      - emailStatus
+      - faultCodeId
+      - feedbackCodeId
+      - hasFailedStep
+      - hasOutOfLimit
+      - id
+      - isCalibration
+      - kind
+      - number
+      - objectId
+      - pdfSentAt
+      - planId
+      - printerId
+      - receivedAt
+      - recipientGroupId
+      - skippedCycleCount
+      - startedAt
+      - startedBy
+      - status
+      - stepResults
+      - title
+      - toPrint
+      - version
+    WorkOrderRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        objectId:
+          type: string
+          format: uuid
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        description:
+          type: string
+          maxLength: 4000
+        kind:
+          enum:
+          - inspection
+          - maintenance
+          type: string
+          x-spec-enum-id: df048b31f23e65fd
+        dueDate:
+          type: string
+          format: date
+        assigneeId:
+          type: string
+          format: uuid
+          nullable: true
+        steps:
+          type: array
+          items:
+            $ref: '#/components/schemas/PlanStepRequest'
+          writeOnly: true
+          description: The checklist of a new order. It cannot be changed later.
+        causeCodeId:
+          type: string
+          format: uuid
+          nullable: true
+        faultCodeId:
+          type: string
+          format: uuid
+          nullable: true
+        feedbackCodeId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - dueDate
+      - objectId
+      - title
+  securitySchemes:
+    jwtAuth:
+      type: http
+      scheme: bearer
+      bearerFormat: JWT

@@ -1,0 +1,15 @@
+"""Production settings with the values that the test suite and mypy need."""
+
+import os
+import tempfile
+
+os.environ.setdefault("SECRET_KEY", "test-only-secret-key-of-at-least-32-bytes")
+os.environ.setdefault("ALLOWED_HOSTS", "testserver")
+os.environ.setdefault("DATABASE_URL", "postgres:///wrenchline")
+os.environ.setdefault("DATABASE_POOL_SIZE", "24")
+os.environ.setdefault("REDIS_KEY_PREFIX", f"wrenchline-test-{os.getpid()}")
+os.environ.setdefault("MEDIA_ROOT", os.path.join(tempfile.gettempdir(), "wrenchline-test-media"))
+
+from config.settings import *  # noqa: F403
+
+PASSWORD_HASHERS = ["django.contrib.auth.hashers.MD5PasswordHasher"]

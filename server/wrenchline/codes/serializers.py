@@ -1,0 +1,12 @@
+from rest_framework import serializers
+
+from wrenchline.codes.models import Code
+from wrenchline.core.serializers import RecordSerializer
+
+
+class CodeSerializer(RecordSerializer[Code]):
+    org_id = serializers.UUIDField(source="organisation_id", read_only=True)
+
+    class Meta:
+        model = Code
+        fields = ["id", "version", "org_id", "list", "code", "text", "active"]

@@ -1,0 +1,16 @@
+"""Input limits that several apps share."""
+
+from datetime import date
+
+MAX_CODE_LENGTH = 20
+MAX_NAME_LENGTH = 120
+MAX_UNIT_LENGTH = 20
+MAX_TEXT_LENGTH = 4000
+MAX_TREE_DEPTH = 32
+MAX_STEP_COUNT = 200
+
+DECIMAL_DIGITS = 18
+DECIMAL_PLACES = 6
+
+MIN_DATE = date(1900, 1, 1)
+MAX_DATE = date(2999, 12, 31)

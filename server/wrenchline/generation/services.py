@@ -1,0 +1,106 @@
+"""Creates the work orders of plans that have fallen due."""
+
+from collections import defaultdict
+from datetime import date
+from uuid import UUID
+
+from django.db.models import DateField, Exists, ExpressionWrapper, F, OuterRef, QuerySet, Value
+
+from wrenchline.core.locks import try_advisory_lock
+from wrenchline.core.models import Organisation
+from wrenchline.core.transactions import WriteTransaction, begin_write
+from wrenchline.objects.models import ObjectStatus
+from wrenchline.orders.models import UNFINISHED_STATUSES, EmailStatus, WorkOrder
+from wrenchline.orders.services import get_next_order_number
+from wrenchline.orders.steps import Reading, build_step_results
+from wrenchline.plans.models import EMAIL_OUTPUTS, PRINT_OUTPUTS, MaintenancePlan
+from wrenchline.plans.schedule import compute_advance
+from wrenchline.resources.models import Resource
+
+# Each batch is one transaction, so other writers wait for one batch at most.
+BATCH_SIZE = 500
+
+
+def generate_orders(organisation: Organisation) -> int:
+    """Return the number of orders created, which is 0 while another call is running."""
+    today = organisation.get_today()
+    due_plans = _select_due_plans(organisation, today)
+    created_count = 0
+    while due_plans.exists():
+        with try_advisory_lock(f"generate:{organisation.id}") as is_acquired:
+            if not is_acquired:
+                break
+            with begin_write(organisation, user_id=None) as write:
+                created_count += _generate_batch(write, list(due_plans[:BATCH_SIZE]), today)
+    return created_count
+
+
+def _select_due_plans(organisation: Organisation, today: date) -> QuerySet[MaintenancePlan]:
+    unfinished_orders = WorkOrder.objects.filter(
+        plan=OuterRef("id"), status__in=UNFINISHED_STATUSES
+    )
+    end_of_lead_time = ExpressionWrapper(Value(today) + F("lead_days"), DateField())
+    return (
+        MaintenancePlan.objects.filter(organisation=organisation, active=True)
+        .filter(~Exists(unfinished_orders), next_due__lte=end_of_lead_time)
+        .exclude(object__status=ObjectStatus.RETIRED)
+        .order_by("next_due", "id")
+    )
+
+
+def _generate_batch(write: WriteTransaction, plans: list[MaintenancePlan], today: date) -> int:
+    readings_by_plan = _load_previous_readings(plans)
+    orders = []
+    for number, plan in enumerate(plans, start=get_next_order_number(write)):
+        advance = compute_advance(plan, plan.next_due, today)
+        orders.append(
+            WorkOrder(
+                organisation=write.organisation,
+                version=write.version,
+                number=number,
+                object_id=plan.object_id,
+                plan=plan,
+                title=plan.title,
+                kind=plan.kind,
+                is_calibration=plan.is_calibration,
+                due_date=plan.next_due,
+                skipped_cycle_count=advance.skipped_cycle_count,
+                assignee_id=plan.default_assignee_id,
+                step_results=build_step_results(plan.steps, readings_by_plan[plan.id]),
+                created_at=write.now,
+                recipient_group_id=plan.recipient_group_id,
+                email_status=(
+                    EmailStatus.PENDING if plan.output in EMAIL_OUTPUTS else EmailStatus.NONE
+                ),
+                printer_id=plan.printer_id,
+                to_print=plan.output in PRINT_OUTPUTS,
+            )
+        )
+        plan.last_generated = plan.next_due
+        plan.next_due = advance.next_due
+        plan.version = write.version
+    WorkOrder.objects.bulk_create(orders)
+    # An upsert stores per-row values about three times faster than `bulk_update`.
+    MaintenancePlan.objects.bulk_create(
+        plans,
+        update_conflicts=True,
+        unique_fields=["id"],
+        update_fields=["last_generated", "next_due", "version"],
+    )
+    return len(orders)
+
+
+def _load_previous_readings(plans: list[MaintenancePlan]) -> dict[UUID, dict[str, Reading]]:
+    """Map each plan id to the latest reading of each of its measurement steps."""
+    measuring_plans = [plan for plan in plans if any(step["measurement"] for step in plan.steps)]
+    rows = (
+        Resource.objects.filter(work_order__plan__in=measuring_plans, step_id__isnull=False)
+        .order_by("work_order__plan_id", "step_id", "-work_order__number", "-recorded_at")
+        .distinct("work_order__plan_id", "step_id")
+        .values_list("work_order__plan_id", "step_id", "measured_value", "recorded_at")
+    )
+    readings_by_plan: dict[UUID, dict[str, Reading]] = defaultdict(dict)
+    for plan_id, step_id, measured_value, recorded_at in rows:
+        if measured_value is not None:
+            readings_by_plan[plan_id][str(step_id)] = Reading(measured_value, recorded_at)
+    return readings_by_plan

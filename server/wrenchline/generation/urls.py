@@ -1,0 +1,5 @@
+from django.urls import path
+
+from wrenchline.generation.views import GenerationView
+
+urlpatterns = [path("generate", GenerationView.as_view())]

@@ -1,0 +1,28 @@
+"""Records which device edited an order, so that a queued edit can be flagged as a conflict."""
+
+from typing import Any
+from uuid import UUID
+
+from wrenchline.core.transactions import WriteTransaction
+from wrenchline.orders.models import WorkOrder
+
+
+def save_order_edit(write: WriteTransaction, order: WorkOrder, **changes: Any) -> None:
+    """Store `changes` that a person made. Changes by the system use `write.update_record`."""
+    edit_versions = {**order.edit_versions, _get_editor_key(write): write.version}
+    write.update_record(order, **changes, edit_versions=edit_versions)
+
+
+def has_conflict(write: WriteTransaction, order_id: UUID, base_version: int) -> bool:
+    """Return whether a device other than the writer's edited the order after `base_version`."""
+    orders = WorkOrder.objects.filter(organisation=write.organisation, id=order_id)
+    edit_versions = orders.values_list("edit_versions", flat=True).first() or {}
+    return any(
+        editor_key != _get_editor_key(write) and version > base_version
+        for editor_key, version in edit_versions.items()
+    )
+
+
+def _get_editor_key(write: WriteTransaction) -> str:
+    """A client that sends no device id counts as one device per user."""
+    return str(write.device_id or write.user_id)

@@ -1,0 +1,117 @@
+from typing import Any
+
+from rest_framework import serializers
+
+from wrenchline.codes.models import Code, CodeList
+from wrenchline.core.fields import (
+    DocumentField,
+    ExactDecimalField,
+    IdField,
+    OrganisationRelatedField,
+    TextField,
+)
+from wrenchline.core.limits import MAX_STEP_COUNT, MAX_TEXT_LENGTH
+from wrenchline.core.serializers import ApiSerializer, RecordSerializer
+from wrenchline.orders.models import StepOutcome, WorkOrder
+from wrenchline.plans.serializers import (
+    PlanStepSerializer,
+    validate_active_user,
+    validate_unique_step_ids,
+)
+
+
+class PreviousReadingSerializer(ApiSerializer):
+    value = ExactDecimalField()
+    recorded_at = serializers.DateTimeField()
+
+
+class StepResultSerializer(PlanStepSerializer):
+    previous_reading = PreviousReadingSerializer(allow_null=True)
+    done = serializers.BooleanField()
+    outcome = serializers.ChoiceField(StepOutcome.choices, allow_null=True)
+    note = serializers.CharField(allow_blank=True)
+    marked_by = serializers.UUIDField(allow_null=True)
+    marked_at = serializers.DateTimeField(allow_null=True)
+
+
+class WorkOrderSerializer(RecordSerializer[WorkOrder]):
+    steps = DocumentField(
+        serializers.ListSerializer(child=PlanStepSerializer(), max_length=MAX_STEP_COUNT),
+        write_only=True,
+        required=False,
+        validators=[validate_unique_step_ids],
+        help_text="The checklist of a new order. It cannot be changed later.",
+    )
+    step_results = DocumentField(StepResultSerializer(many=True), read_only=True)
+
+    class Meta:
+        model = WorkOrder
+        fields = [
+            "id",
+            "version",
+            "number",
+            "object",
+            "plan",
+            "title",
+            "description",
+            "kind",
+            "is_calibration",
+            "due_date",
+            "skipped_cycle_count",
+            "assignee",
+            "status",
+            "steps",
+            "step_results",
+            "has_failed_step",
+            "has_out_of_limit",
+            "cause_code",
+            "fault_code",
+            "feedback_code",
+            "created_at",
+            "started_at",
+            "started_by",
+            "completed_at",
+            "completed_by",
+            "cancelled_at",
+            "cancelled_by",
+            "cancel_note",
+            "received_at",
+            "recipient_group",
+            "email_status",
+            "email_error",
+            "pdf_sent_at",
+            "printer",
+            "to_print",
+        ]
+        extra_kwargs = {"assignee": {"validators": [validate_active_user]}}
+
+
+class StepChangeSerializer(ApiSerializer):
+    """Changes the fields that are present. `done` is short for the outcome `ok` or null."""
+
+    step_id = IdField()
+    done = serializers.BooleanField(required=False)
+    outcome = serializers.ChoiceField(StepOutcome.choices, allow_null=True, required=False)
+    note = TextField(max_length=MAX_TEXT_LENGTH, allow_blank=True, required=False)
+
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        if "done" in attrs:
+            attrs.setdefault("outcome", StepOutcome.OK if attrs.pop("done") else None)
+        return attrs
+
+
+def build_code_field(code_list: CodeList) -> OrganisationRelatedField:
+    codes = Code.objects.filter(list=code_list)
+    return OrganisationRelatedField(queryset=codes, allow_null=True, required=False)
+
+
+class OrderCodesSerializer(ApiSerializer):
+    """Changes the codes that are present."""
+
+    cause_code = build_code_field(CodeList.CAUSE)
+    fault_code = build_code_field(CodeList.FAULT)
+    feedback_code = build_code_field(CodeList.FEEDBACK)
+
+
+class CancellationSerializer(ApiSerializer):
+    note = serializers.CharField(max_length=MAX_TEXT_LENGTH)

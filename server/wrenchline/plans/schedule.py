@@ -1,0 +1,76 @@
+"""Decides when a plan is next due."""
+
+from collections.abc import Iterator
+from datetime import date, timedelta
+from typing import Any, NamedTuple
+
+from django.template.defaultfilters import pluralize
+from django.utils import dateformat
+
+from wrenchline.plans.models import MaintenancePlan, ScheduleBasis
+from wrenchline.plans.recurrence import Recurrence
+
+
+class Advance(NamedTuple):
+    next_due: date
+    skipped_cycle_count: int
+
+
+def add_interval(plan: MaintenancePlan, day: date) -> date:
+    return Recurrence(day, plan.interval_value, plan.interval_unit).get_occurrence(1)
+
+
+def compute_advance(plan: MaintenancePlan, due_date: date, today: date) -> Advance:
+    """Return where `plan` continues once its order for `due_date` is generated on `today`."""
+    recurrence = _build_recurrence(plan, due_date)
+    following_index = recurrence.find_index_after(due_date)
+    next_index = recurrence.find_index_after(today) if today > due_date else following_index
+    return Advance(recurrence.get_occurrence(next_index), next_index - following_index)
+
+
+def iterate_due_dates(plan: MaintenancePlan, today: date) -> Iterator[date]:
+    """Yield the due dates of the orders that `plan` generates if each is completed on time."""
+    due_date = plan.next_due
+    while True:
+        yield due_date
+        due_date = compute_advance(plan, due_date, today).next_due
+
+
+def compute_next_due(plan: MaintenancePlan, changes: dict[str, Any], today: date) -> date:
+    """Return the `next_due` of the stored `plan` after an edit that applies `changes`."""
+    stored_recurrence = Recurrence(plan.start_date, plan.interval_value, plan.interval_unit)
+    recurrence = Recurrence(
+        changes.get("start_date", plan.start_date),
+        changes.get("interval_value", plan.interval_value),
+        changes.get("interval_unit", plan.interval_unit),
+    )
+    yesterday = today - timedelta(days=1)
+    last_excluded_day = max(yesterday, plan.last_generated or yesterday)
+    if recurrence != stored_recurrence:
+        if plan.last_generated is None:
+            return recurrence.anchor
+        return recurrence.find_occurrence_after(last_excluded_day)
+    if changes.get("active") and not plan.active:
+        return _build_recurrence(plan, plan.next_due).find_occurrence_after(last_excluded_day)
+    return plan.next_due
+
+
+def describe_schedule(plan: MaintenancePlan) -> str:
+    """Return display text such as "Every 3 months from 31 Jan 2027, 7 lead days"."""
+    interval = plan.interval_unit
+    if plan.interval_value > 1:
+        interval = f"{plan.interval_value} {plan.interval_unit}s"
+    parts = [f"Every {interval} from {dateformat.format(plan.start_date, 'j M Y')}"]
+    if plan.schedule_basis == ScheduleBasis.COMPLETION_DATE:
+        parts.append("counted from completion")
+    if plan.lead_days:
+        parts.append(f"{plan.lead_days} lead day{pluralize(plan.lead_days)}")
+    if not plan.active:
+        parts.append("inactive")
+    return ", ".join(parts)
+
+
+def _build_recurrence(plan: MaintenancePlan, due_date: date) -> Recurrence:
+    follows_completion = plan.schedule_basis == ScheduleBasis.COMPLETION_DATE
+    anchor = due_date if follows_completion else plan.start_date
+    return Recurrence(anchor, plan.interval_value, plan.interval_unit)

@@ -1,0 +1,64 @@
+"""Which rows and fields of each table a user's replica holds."""
+
+from collections.abc import Callable
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from functools import cached_property
+from typing import Any
+
+from django.db.models import Q
+
+from wrenchline.accounts.models import User
+from wrenchline.accounts.serializers import UserSerializer, redact_user
+from wrenchline.codes.serializers import CodeSerializer
+from wrenchline.core.models import VersionedModel
+from wrenchline.core.roles import ALL_ROLES, Role
+from wrenchline.core.serializers import RecordSerializer
+from wrenchline.objects.serializers import MaintenanceObjectSerializer, ObjectChangeSerializer
+from wrenchline.orders.models import UNFINISHED_STATUSES
+from wrenchline.orders.serializers import WorkOrderSerializer
+from wrenchline.plans.serializers import MaintenancePlanSerializer
+
+HISTORY_WINDOW = timedelta(days=90)
+
+Row = dict[str, Any]
+
+
+@dataclass(frozen=True)
+class ReplicatedTable:
+    serializer_class: type[RecordSerializer[Any]]
+    roles: frozenset[Role] = ALL_ROLES
+    owner_field: str | None = None
+    """If set, a user receives only the rows in which this field names them."""
+    build_recency_condition: Callable[[datetime], Q] | None = None
+    """Selects the rows that a first sync includes, given the start of `HISTORY_WINDOW`."""
+    redact_row: Callable[[Row, User], Row] | None = None
+
+    @property
+    def model(self) -> type[VersionedModel]:
+        model: type[VersionedModel] = self.serializer_class.Meta.model
+        return model
+
+    @cached_property
+    def columns_by_field(self) -> dict[str, str]:
+        fields = self.serializer_class().fields
+        return {name: str(field.source) for name, field in fields.items() if not field.write_only}
+
+
+def match_recent_orders(start: datetime, prefix: str = "") -> Q:
+    is_unfinished = Q((f"{prefix}status__in", UNFINISHED_STATUSES))
+    return is_unfinished | Q((f"{prefix}received_at__gte", start))
+
+
+def match_recent_changes(start: datetime) -> Q:
+    return Q(changed_at__gte=start)
+
+
+TABLES = [
+    ReplicatedTable(UserSerializer, redact_row=redact_user),
+    ReplicatedTable(MaintenanceObjectSerializer),
+    ReplicatedTable(ObjectChangeSerializer, build_recency_condition=match_recent_changes),
+    ReplicatedTable(CodeSerializer),
+    ReplicatedTable(MaintenancePlanSerializer),
+    ReplicatedTable(WorkOrderSerializer, build_recency_condition=match_recent_orders),
+]
