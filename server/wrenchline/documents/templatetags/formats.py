@@ -1,0 +1,43 @@
+"""Filters for `{% load formats %}`. Each returns "" for None.
+
+An instant is shown in Django's current time zone, which `render_pdf` sets to the organisation's.
+"""
+
+from datetime import date, datetime
+from decimal import Decimal
+
+from django import template
+from django.utils import dateformat, timezone
+
+register = template.Library()
+
+
+@register.filter
+def format_date(value: date | None) -> str:
+    """Format a date, or the local day of an instant, as "1 Mar 2027"."""
+    if isinstance(value, datetime):
+        value = timezone.localdate(value)
+    return dateformat.format(value, "j M Y") if value else ""
+
+
+@register.filter
+def format_datetime(instant: datetime | None) -> str:
+    """Format `instant` as "1 Mar 2027, 09:05"."""
+    return dateformat.format(timezone.localtime(instant), "j M Y, H:i") if instant else ""
+
+
+@register.filter
+def format_decimal(value: Decimal | str | None) -> str:
+    """Format `value` exactly, without trailing zeros or an exponent."""
+    return "" if value is None else f"{Decimal(value).normalize():f}"
+
+
+@register.filter
+def format_minutes(total_minutes: int | None) -> str:
+    """Format a duration as "45 min", "2 h" or "1 h 30 min"."""
+    if total_minutes is None:
+        return ""
+    hours, minutes = divmod(total_minutes, 60)
+    if not hours:
+        return f"{minutes} min"
+    return f"{hours} h {minutes} min" if minutes else f"{hours} h"
