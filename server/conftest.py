@@ -3,6 +3,8 @@ import pytest
 from tests.clients import UserClient
 from tests.factories import OrganisationFactory, UserFactory
 
+pytest_plugins = ["tests.outages"]
+
 
 @pytest.fixture
 def organisation(db):
