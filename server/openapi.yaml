@@ -55,6 +55,179 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /codes:
+    get:
+      operationId: codes_list
+      parameters:
+      - in: query
+        name: active
+        schema:
+          type: boolean
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: list
+        schema:
+          type: string
+          x-spec-enum-id: 3c287993ebeeff17
+          enum:
+          - cause
+          - fault
+          - feedback
+      - name: offset
+        required: false
+        in: query
+        description: The initial index from which to return the results.
+        schema:
+          type: integer
+      tags:
+      - codes
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedCodeList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: codes_create
+      tags:
+      - codes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CodeRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Code'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /codes/{id}:
+    get:
+      operationId: codes_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - codes
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Code'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: codes_partial_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - codes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedCodeRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Code'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: codes_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - codes
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /codes/starter:
+    post:
+      operationId: codes_starter_create
+      description: Adds general-purpose codes to all three lists. Existing codes stay
+        as they are.
+      tags:
+      - codes
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StarterCodes'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /generate:
     post:
       operationId: generate_create
@@ -749,6 +922,420 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /printers:
+    get:
+      operationId: printers_list
+      parameters:
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - name: offset
+        required: false
+        in: query
+        description: The initial index from which to return the results.
+        schema:
+          type: integer
+      tags:
+      - printers
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedPrinterPresetList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: printers_create
+      tags:
+      - printers
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PrinterPresetRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PrinterPreset'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /printers/{id}:
+    get:
+      operationId: printers_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - printers
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PrinterPreset'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: printers_partial_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - printers
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedPrinterPresetRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PrinterPreset'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: printers_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - printers
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /recipients:
+    get:
+      operationId: recipients_list
+      parameters:
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - name: offset
+        required: false
+        in: query
+        description: The initial index from which to return the results.
+        schema:
+          type: integer
+      tags:
+      - recipients
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedRecipientGroupList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: recipients_create
+      tags:
+      - recipients
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RecipientGroupRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RecipientGroup'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /recipients/{id}:
+    get:
+      operationId: recipients_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - recipients
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RecipientGroup'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: recipients_partial_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - recipients
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedRecipientGroupRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RecipientGroup'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: recipients_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - recipients
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /selections:
+    get:
+      operationId: selections_list
+      parameters:
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - name: offset
+        required: false
+        in: query
+        description: The initial index from which to return the results.
+        schema:
+          type: integer
+      tags:
+      - selections
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedSavedSelectionList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: selections_create
+      tags:
+      - selections
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SavedSelectionRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SavedSelection'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /selections/{id}:
+    get:
+      operationId: selections_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - selections
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SavedSelection'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: selections_partial_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - selections
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedSavedSelectionRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SavedSelection'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: selections_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - selections
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /sync:
     post:
       operationId: sync_create
@@ -877,6 +1464,18 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Code'
+        recipients:
+          type: array
+          items:
+            $ref: '#/components/schemas/RecipientGroup'
+        printers:
+          type: array
+          items:
+            $ref: '#/components/schemas/PrinterPreset'
+        selections:
+          type: array
+          items:
+            $ref: '#/components/schemas/SavedSelection'
         plans:
           type: array
           items:
@@ -891,6 +1490,9 @@ components:
       - objects
       - orders
       - plans
+      - printers
+      - recipients
+      - selections
       - users
     Code:
       type: object
@@ -928,6 +1530,33 @@ components:
       - orgId
       - text
       - version
+    CodeRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        list:
+          enum:
+          - cause
+          - fault
+          - feedback
+          type: string
+          x-spec-enum-id: 3c287993ebeeff17
+        code:
+          type: string
+          minLength: 1
+          maxLength: 20
+        text:
+          type: string
+          minLength: 1
+          maxLength: 120
+        active:
+          type: boolean
+      required:
+      - code
+      - list
+      - text
     CredentialsRequest:
       type: object
       properties:
@@ -1637,6 +2266,29 @@ components:
       required:
       - name
       - timeZone
+    PaginatedCodeList:
+      type: object
+      required:
+      - count
+      - results
+      properties:
+        count:
+          type: integer
+          example: 123
+        next:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?offset=400&limit=100
+        previous:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?offset=200&limit=100
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Code'
     PaginatedMaintenanceObjectList:
       type: object
       required:
@@ -1683,6 +2335,75 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/MaintenancePlan'
+    PaginatedPrinterPresetList:
+      type: object
+      required:
+      - count
+      - results
+      properties:
+        count:
+          type: integer
+          example: 123
+        next:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?offset=400&limit=100
+        previous:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?offset=200&limit=100
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/PrinterPreset'
+    PaginatedRecipientGroupList:
+      type: object
+      required:
+      - count
+      - results
+      properties:
+        count:
+          type: integer
+          example: 123
+        next:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?offset=400&limit=100
+        previous:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?offset=200&limit=100
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/RecipientGroup'
+    PaginatedSavedSelectionList:
+      type: object
+      required:
+      - count
+      - results
+      properties:
+        count:
+          type: integer
+          example: 123
+        next:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?offset=400&limit=100
+        previous:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?offset=200&limit=100
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/SavedSelection'
     PaginatedWorkOrderList:
       type: object
       required:
@@ -1706,6 +2427,29 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/WorkOrder'
+    PatchedCodeRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        list:
+          enum:
+          - cause
+          - fault
+          - feedback
+          type: string
+          x-spec-enum-id: 3c287993ebeeff17
+        code:
+          type: string
+          minLength: 1
+          maxLength: 20
+        text:
+          type: string
+          minLength: 1
+          maxLength: 120
+        active:
+          type: boolean
     PatchedMaintenanceObjectRequest:
       type: object
       properties:
@@ -1837,6 +2581,64 @@ components:
           type: string
           format: date
           nullable: true
+    PatchedPrinterPresetRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        description:
+          type: string
+          maxLength: 4000
+    PatchedRecipientGroupRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        emails:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            format: email
+            maxLength: 254
+          maxItems: 50
+          minItems: 1
+    PatchedSavedSelectionRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        filter:
+          $ref: '#/components/schemas/SelectionFilterRequest'
+        sort:
+          enum:
+          - name
+          - -name
+          - code
+          - -code
+          - type
+          - -type
+          - nextDue
+          - -nextDue
+          - lastEvent
+          - -lastEvent
+          type: string
+          x-spec-enum-id: 0a1394b952d851a2
     PatchedWorkOrderRequest:
       type: object
       properties:
@@ -1976,6 +2778,46 @@ components:
       required:
       - recordedAt
       - value
+    PrinterPreset:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        version:
+          type: integer
+          readOnly: true
+        orgId:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          maxLength: 120
+        description:
+          type: string
+          maxLength: 4000
+      required:
+      - description
+      - id
+      - name
+      - orgId
+      - version
+    PrinterPresetRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        description:
+          type: string
+          maxLength: 4000
+      required:
+      - name
     PushRequest:
       type: object
       properties:
@@ -1995,6 +2837,58 @@ components:
             $ref: '#/components/schemas/OperationResult'
       required:
       - results
+    RecipientGroup:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        version:
+          type: integer
+          readOnly: true
+        orgId:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          maxLength: 120
+        emails:
+          type: array
+          items:
+            type: string
+            format: email
+            maxLength: 254
+          maxItems: 50
+          minItems: 1
+      required:
+      - emails
+      - id
+      - name
+      - orgId
+      - version
+    RecipientGroupRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        emails:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            format: email
+            maxLength: 254
+          maxItems: 50
+          minItems: 1
+      required:
+      - emails
+      - name
     RefreshRequest:
       type: object
       properties:
@@ -2003,6 +2897,191 @@ components:
           minLength: 1
       required:
       - refresh
+    SavedSelection:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        version:
+          type: integer
+          readOnly: true
+        userId:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          maxLength: 120
+        filter:
+          $ref: '#/components/schemas/SelectionFilter'
+        sort:
+          enum:
+          - name
+          - -name
+          - code
+          - -code
+          - type
+          - -type
+          - nextDue
+          - -nextDue
+          - lastEvent
+          - -lastEvent
+          type: string
+          x-spec-enum-id: 0a1394b952d851a2
+      required:
+      - filter
+      - id
+      - name
+      - sort
+      - userId
+      - version
+    SavedSelectionRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        filter:
+          $ref: '#/components/schemas/SelectionFilterRequest'
+        sort:
+          enum:
+          - name
+          - -name
+          - code
+          - -code
+          - type
+          - -type
+          - nextDue
+          - -nextDue
+          - lastEvent
+          - -lastEvent
+          type: string
+          x-spec-enum-id: 0a1394b952d851a2
+      required:
+      - filter
+      - name
+    SelectionFilter:
+      type: object
+      description: An object must match every field. An empty list, empty text or
+        null matches all objects.
+      properties:
+        types:
+          type: array
+          items:
+            enum:
+            - site
+            - building
+            - plant
+            - assembly
+            - machine
+            - tool
+            - measuring_instrument
+            - other
+            type: string
+            x-spec-enum-id: dac7b404e65c21d7
+        statuses:
+          type: array
+          items:
+            enum:
+            - active
+            - out_of_service
+            - retired
+            type: string
+            x-spec-enum-id: 8000d51e36c28214
+        locationId:
+          type: string
+          format: uuid
+          nullable: true
+        dueWindow:
+          enum:
+          - any
+          - overdue
+          - 7_days
+          - 30_days
+          type: string
+          x-spec-enum-id: 13f57fff6a5dd4e6
+          default: any
+        calibrationStates:
+          type: array
+          items:
+            enum:
+            - never
+            - valid
+            - overdue
+            - failed
+            type: string
+            x-spec-enum-id: 9691a6f08cc6dc9e
+        text:
+          type: string
+          default: ''
+          maxLength: 120
+      required:
+      - calibrationStates
+      - dueWindow
+      - locationId
+      - statuses
+      - text
+      - types
+    SelectionFilterRequest:
+      type: object
+      description: An object must match every field. An empty list, empty text or
+        null matches all objects.
+      properties:
+        types:
+          type: array
+          items:
+            enum:
+            - site
+            - building
+            - plant
+            - assembly
+            - machine
+            - tool
+            - measuring_instrument
+            - other
+            type: string
+            x-spec-enum-id: dac7b404e65c21d7
+        statuses:
+          type: array
+          items:
+            enum:
+            - active
+            - out_of_service
+            - retired
+            type: string
+            x-spec-enum-id: 8000d51e36c28214
+        locationId:
+          type: string
+          format: uuid
+          nullable: true
+        dueWindow:
+          enum:
+          - any
+          - overdue
+          - 7_days
+          - 30_days
+          type: string
+          x-spec-enum-id: 13f57fff6a5dd4e6
+          default: any
+        calibrationStates:
+          type: array
+          items:
+            enum:
+            - never
+            - valid
+            - overdue
+            - failed
+            type: string
+            x-spec-enum-id: 9691a6f08cc6dc9e
+        text:
+          type: string
+          default: ''
+          maxLength: 120
     Session:
       type: object
       properties:
@@ -2016,6 +3095,16 @@ components:
       - access
       - refresh
       - user
+    StarterCodes:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Code'
+          description: The codes that this call added.
+      required:
+      - results
     StepChangeRequest:
       type: object
       description: Changes the fields that are present. `done` is short for the outcome
@@ -2182,10 +3271,13 @@ components:
           - objects
           - changes
           - codes
+          - recipients
+          - printers
+          - selections
           - plans
           - orders
           type: string
-          x-spec-enum-id: e0a3f1162d9178ba
+          x-spec-enum-id: 17b1b1b88e25498e
         id:
           type: string
           format: uuid

@@ -74,6 +74,22 @@ class PrinterFactory(RecordFactory):
     name = factory.Sequence(lambda index: f"Printer {index}")
 
 
+class SelectionFactory(RecordFactory):
+    class Meta:
+        model = "selections.SavedSelection"
+
+    user = build_related(UserFactory)
+    name = factory.Sequence(lambda index: f"Selection {index}")
+    filter = {
+        "types": ["tool"],
+        "statuses": [],
+        "locationId": None,
+        "dueWindow": "any",
+        "calibrationStates": [],
+        "text": "",
+    }
+
+
 class PlanFactory(RecordFactory):
     class Meta:
         model = "plans.MaintenancePlan"

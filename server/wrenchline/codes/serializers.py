@@ -1,7 +1,7 @@
 from rest_framework import serializers
 
 from wrenchline.codes.models import Code
-from wrenchline.core.serializers import RecordSerializer
+from wrenchline.core.serializers import ApiSerializer, RecordSerializer
 
 
 class CodeSerializer(RecordSerializer[Code]):
@@ -10,3 +10,7 @@ class CodeSerializer(RecordSerializer[Code]):
     class Meta:
         model = Code
         fields = ["id", "version", "org_id", "list", "code", "text", "active"]
+
+
+class StarterCodesSerializer(ApiSerializer):
+    results = CodeSerializer(many=True, help_text="The codes that this call added.")

@@ -1,3 +1,7 @@
-from django.urls import URLPattern
+from wrenchline.codes.views import CodeViewSet
+from wrenchline.core.routers import RecordRouter
 
-urlpatterns: list[URLPattern] = []
+router = RecordRouter()
+router.register("codes", CodeViewSet)
+
+urlpatterns = router.urls

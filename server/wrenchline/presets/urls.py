@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from wrenchline.core.routers import RecordRouter
+from wrenchline.presets.views import PrinterViewSet, RecipientGroupViewSet
 
-urlpatterns: list[URLPattern] = []
+router = RecordRouter()
+router.register("recipients", RecipientGroupViewSet)
+router.register("printers", PrinterViewSet)
+
+urlpatterns = router.urls

@@ -1,3 +1,7 @@
-from django.urls import URLPattern
+from wrenchline.core.routers import RecordRouter
+from wrenchline.selections.views import SelectionViewSet
 
-urlpatterns: list[URLPattern] = []
+router = RecordRouter()
+router.register("selections", SelectionViewSet)
+
+urlpatterns = router.urls

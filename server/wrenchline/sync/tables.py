@@ -18,6 +18,8 @@ from wrenchline.objects.serializers import MaintenanceObjectSerializer, ObjectCh
 from wrenchline.orders.models import UNFINISHED_STATUSES
 from wrenchline.orders.serializers import WorkOrderSerializer
 from wrenchline.plans.serializers import MaintenancePlanSerializer
+from wrenchline.presets.serializers import PrinterPresetSerializer, RecipientGroupSerializer
+from wrenchline.selections.serializers import SavedSelectionSerializer
 
 HISTORY_WINDOW = timedelta(days=90)
 
@@ -59,6 +61,9 @@ TABLES = [
     ReplicatedTable(MaintenanceObjectSerializer),
     ReplicatedTable(ObjectChangeSerializer, build_recency_condition=match_recent_changes),
     ReplicatedTable(CodeSerializer),
+    ReplicatedTable(RecipientGroupSerializer),
+    ReplicatedTable(PrinterPresetSerializer),
+    ReplicatedTable(SavedSelectionSerializer, owner_field="user"),
     ReplicatedTable(MaintenancePlanSerializer),
     ReplicatedTable(WorkOrderSerializer, build_recency_condition=match_recent_orders),
 ]
