@@ -415,6 +415,34 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /objects/labels:
+    post:
+      operationId: objects_labels_create
+      description: Returns labels to print at 100% scale. Each QR code holds `wrenchline:object:<id>`.
+      tags:
+      - objects
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LabelsRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /orders:
     get:
       operationId: orders_list
@@ -1606,6 +1634,27 @@ components:
           type: integer
       required:
       - createdCount
+    LabelsRequest:
+      type: object
+      properties:
+        objectIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: One label is printed for each item, in this order.
+          maxItems: 500
+        sheet:
+          enum:
+          - a4
+          - letter
+          type: string
+          x-spec-enum-id: 3694708757bfeb18
+          default: a4
+          description: '`a4` is Avery L7160: 21 labels of 63.5 × 38.1 mm. `letter`
+            is Avery 5163: 10 labels of 101.6 × 50.8 mm.'
+      required:
+      - objectIds
     MaintenanceObject:
       type: object
       properties:

@@ -38,6 +38,7 @@ INSTALLED_APPS = [
     "wrenchline.history",
     "wrenchline.documents",
     "wrenchline.delivery",
+    "wrenchline.labels",
     "wrenchline.reports",
     "wrenchline.imports",
     "wrenchline.sync",

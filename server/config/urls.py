@@ -18,6 +18,7 @@ urlpatterns = [
     path("", include("wrenchline.lifecycle.urls")),
     path("", include("wrenchline.history.urls")),
     path("", include("wrenchline.delivery.urls")),
+    path("", include("wrenchline.labels.urls")),
     path("", include("wrenchline.reports.urls")),
     path("", include("wrenchline.imports.urls")),
     path("", include("wrenchline.sync.urls")),

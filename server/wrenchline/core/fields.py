@@ -36,6 +36,27 @@ class OrganisationRelatedField(serializers.PrimaryKeyRelatedField[Any]):
         return queryset.filter(organisation=organisation)
 
 
+class OrganisationRelatedListField(serializers.ListField):
+    """Resolves a list of ids inside the caller's organisation, in one query and in list order."""
+
+    default_error_messages = OrganisationRelatedField.default_error_messages
+
+    def __init__(self, *, queryset: QuerySet[Any], max_length: int, **kwargs: Any) -> None:
+        self.queryset = queryset
+        super().__init__(child=IdField(), allow_empty=False, max_length=max_length, **kwargs)
+
+    def to_internal_value(self, data: Any) -> list[Any]:
+        if isinstance(data, list):
+            # The base class checks `max_length` only after it has converted every item.
+            self.run_validators(data)
+        record_ids = super().to_internal_value(data)
+        organisation = get_organisation(self.context["request"])
+        records_by_id = self.queryset.filter(organisation=organisation).in_bulk(record_ids)
+        if records_by_id.keys() != set(record_ids):
+            self.fail("does_not_exist")
+        return [records_by_id[record_id] for record_id in record_ids]
+
+
 class TextField(serializers.CharField):
     """Text that, where it may be blank, also accepts null and stores it as the empty string."""
 
