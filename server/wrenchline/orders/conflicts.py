@@ -3,6 +3,8 @@
 from typing import Any
 from uuid import UUID
 
+from django.db.models import Func, JSONField, QuerySet, Value
+
 from wrenchline.core.transactions import WriteTransaction
 from wrenchline.orders.models import WorkOrder
 
@@ -11,6 +13,13 @@ def save_order_edit(write: WriteTransaction, order: WorkOrder, **changes: Any) -
     """Store `changes` that a person made. Changes by the system use `write.update_record`."""
     edit_versions = {**order.edit_versions, _get_editor_key(write): write.version}
     write.update_record(order, **changes, edit_versions=edit_versions)
+
+
+def save_bulk_edit(write: WriteTransaction, orders: QuerySet[WorkOrder], **changes: Any) -> None:
+    """Do what `save_order_edit` does for each of `orders`, in one statement."""
+    new_entry = Value({_get_editor_key(write): write.version}, JSONField())
+    edit_versions = Func("edit_versions", new_entry, function="jsonb_concat")
+    write.update_records(orders, **changes, edit_versions=edit_versions)
 
 
 def has_conflict(write: WriteTransaction, order_id: UUID, base_version: int) -> bool:

@@ -100,6 +100,9 @@ class WorkOrder(CodedModel):
                 condition=models.Q(status__in=UNFINISHED_STATUSES),
                 name="order_unfinished_by_due_date",
             ),
+            models.Index(
+                fields=["organisation", "received_at", "number"], name="order_by_received_at"
+            ),
         ]
         constraints = [
             models.UniqueConstraint(fields=["organisation", "number"], name="order_number_unique"),

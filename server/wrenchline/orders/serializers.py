@@ -2,8 +2,10 @@ from typing import Any
 
 from rest_framework import serializers
 
+from wrenchline.accounts.models import User
 from wrenchline.codes.models import Code, CodeList
 from wrenchline.core.fields import (
+    BoundedDateField,
     DocumentField,
     ExactDecimalField,
     IdField,
@@ -18,6 +20,8 @@ from wrenchline.plans.serializers import (
     validate_active_user,
     validate_unique_step_ids,
 )
+
+MAX_BULK_ORDER_COUNT = 500
 
 
 class PreviousReadingSerializer(ApiSerializer):
@@ -84,6 +88,36 @@ class WorkOrderSerializer(RecordSerializer[WorkOrder]):
             "to_print",
         ]
         extra_kwargs = {"assignee": {"validators": [validate_active_user]}}
+
+
+class OrderBulkUpdateSerializer(ApiSerializer):
+    """Changes the fields that are present on all the orders, or on none if one is refused."""
+
+    order_ids = serializers.ListField(
+        child=IdField(),
+        min_length=1,
+        max_length=MAX_BULK_ORDER_COUNT,
+        error_messages={
+            "min_length": "Select at least one order.",
+            "max_length": "Select at most {max_length} orders at once.",
+        },
+    )
+    assignee = OrganisationRelatedField(
+        queryset=User.objects.all(),
+        allow_null=True,
+        required=False,
+        validators=[validate_active_user],
+    )
+    due_date = BoundedDateField(required=False)
+
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        if "assignee" not in attrs and "due_date" not in attrs:
+            raise serializers.ValidationError("Choose an assignee or a due date.")
+        return attrs
+
+
+class UpdatedOrdersSerializer(ApiSerializer):
+    results = WorkOrderSerializer(many=True)
 
 
 class StepChangeSerializer(ApiSerializer):

@@ -1,13 +1,14 @@
 """A planner's changes to orders. A technician's changes are in `transitions.py`."""
 
 from typing import Any
+from uuid import UUID
 
 from django.db.models import Max
 from rest_framework.exceptions import ValidationError
 
-from wrenchline.core.errors import RuleViolationError
+from wrenchline.core.errors import RecordNotFoundError, RuleViolationError
 from wrenchline.core.transactions import WriteTransaction
-from wrenchline.orders.conflicts import save_order_edit
+from wrenchline.orders.conflicts import save_bulk_edit, save_order_edit
 from wrenchline.orders.models import OrderStatus, WorkOrder
 from wrenchline.orders.steps import build_step_results
 
@@ -35,6 +36,21 @@ def update_order(write: WriteTransaction, *, order: WorkOrder, changes: dict[str
     if "object" in changes and changes["object"].id != order.object_id:
         raise ValidationError({"objectId": "An order cannot be moved to another object."})
     save_order_edit(write, order, **changes)
+
+
+def update_orders(
+    write: WriteTransaction, *, order_ids: list[UUID], changes: dict[str, Any]
+) -> list[WorkOrder]:
+    """Apply `changes` to every order in `order_ids` and return them, or raise and change none."""
+    orders = WorkOrder.objects.filter(organisation=write.organisation, id__in=order_ids)
+    stored_orders = list(orders.only("number", "status").order_by("number"))
+    if len(stored_orders) < len(set(order_ids)):
+        raise ValidationError({"orderIds": RecordNotFoundError.default_detail})
+    for order in stored_orders:
+        check_not_done(order)
+        check_not_cancelled(order)
+    save_bulk_edit(write, orders, **changes)
+    return list(orders.order_by("number"))
 
 
 def check_not_done(order: WorkOrder) -> None:

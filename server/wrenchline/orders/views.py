@@ -6,13 +6,18 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from wrenchline.core.roles import ALL_ROLES, PLANNING_ROLES
+from wrenchline.core.serializers import validate_input
 from wrenchline.core.transactions import WriteTransaction
 from wrenchline.core.views import RecordViewSet, begin_request_write
 from wrenchline.orders import operations, services
 from wrenchline.orders.filters import OrderFilterSet
 from wrenchline.orders.models import WorkOrder
 from wrenchline.orders.operations import FIELD_WORK_ROLES, OrderTransition
-from wrenchline.orders.serializers import WorkOrderSerializer
+from wrenchline.orders.serializers import (
+    OrderBulkUpdateSerializer,
+    UpdatedOrdersSerializer,
+    WorkOrderSerializer,
+)
 
 
 class OrderViewSet(RecordViewSet[WorkOrder]):
@@ -24,6 +29,7 @@ class OrderViewSet(RecordViewSet[WorkOrder]):
         "retrieve": ALL_ROLES,
         "create": PLANNING_ROLES,
         "partial_update": PLANNING_ROLES,
+        "update_orders": PLANNING_ROLES,
         "start_order": FIELD_WORK_ROLES,
         "record_step": FIELD_WORK_ROLES,
         "set_codes": FIELD_WORK_ROLES,
@@ -38,6 +44,17 @@ class OrderViewSet(RecordViewSet[WorkOrder]):
         self, write: WriteTransaction, record: WorkOrder, changes: dict[str, Any]
     ) -> None:
         services.update_order(write, order=record, changes=changes)
+
+    @extend_schema(request=OrderBulkUpdateSerializer, responses=UpdatedOrdersSerializer)
+    @action(detail=False, methods=["post"], url_path="bulk-update")
+    def update_orders(self, request: Request) -> Response:
+        """Assigns or reschedules several unfinished orders. Their plans do not change."""
+        body = request.data
+        with begin_request_write(request) as write:
+            changes = validate_input(OrderBulkUpdateSerializer, body, request)
+            order_ids = changes.pop("order_ids")
+            orders = services.update_orders(write, order_ids=order_ids, changes=changes)
+        return Response(UpdatedOrdersSerializer({"results": orders}).data)
 
     @extend_schema(request=operations.START.serializer_class)
     @action(detail=True, methods=["post"], url_path="start")

@@ -6,6 +6,13 @@ REFERENCES = {"objectId": ObjectFactory, "assigneeId": UserFactory, **CODE_REFER
 ACCESS_CASES = [
     AccessCase("GET", "/orders", EVERY_ROLE, OrderFactory),
     AccessCase("POST", "/orders", ADMIN_AND_PLANNER, OrderFactory, REFERENCES),
+    AccessCase(
+        "POST",
+        "/orders/bulk-update",
+        ADMIN_AND_PLANNER,
+        references={"orderIds": OrderFactory, "assigneeId": UserFactory},
+        body={"dueDate": "2027-03-08"},
+    ),
     AccessCase("GET", "/orders/{id}", EVERY_ROLE, OrderFactory),
     AccessCase("PATCH", "/orders/{id}", ADMIN_AND_PLANNER, OrderFactory, REFERENCES),
     AccessCase("POST", "/orders/{id}/start", EVERY_ROLE, OrderFactory),
