@@ -475,6 +475,19 @@ paths:
           type: string
           format: uuid
       - in: query
+        name: receivedBefore
+        schema:
+          type: string
+          format: date-time
+        description: Closed orders whose `receivedAt` is earlier than this, latest
+          first.
+      - in: query
+        name: search
+        schema:
+          type: string
+        description: Each word must be the order's number, or occur in its title or
+          its object's name or code. Case and accents are ignored.
+      - in: query
         name: status
         schema:
           type: string
@@ -750,6 +763,34 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /orders/bulk-update:
+    post:
+      operationId: orders_bulk_update_create
+      description: Assigns or reschedules several unfinished orders. Their plans do
+        not change.
+      tags:
+      - orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OrderBulkUpdateRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UpdatedOrders'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /organisation:
     post:
       operationId: organisation_create
@@ -917,6 +958,43 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /plans/forecast:
+    get:
+      operationId: plans_forecast_retrieve
+      description: Returns the due dates of orders not yet generated, if each is completed
+        on time.
+      parameters:
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date
+        description: The first day to include.
+        required: true
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date
+        description: The last day to include, at most the end of this month next year.
+        required: true
+      tags:
+      - plans
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Forecast'
+          description: ''
         default:
           description: Error
           content:
@@ -1627,6 +1705,15 @@ components:
       - code
       - fields
       - message
+    Forecast:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/PlanForecast'
+      required:
+      - results
     GenerationResult:
       type: object
       properties:
@@ -2105,6 +2192,27 @@ components:
       - error
       - id
       - status
+    OrderBulkUpdateRequest:
+      type: object
+      description: Changes the fields that are present on all the orders, or on none
+        if one is refused.
+      properties:
+        orderIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 500
+          minItems: 1
+        assigneeId:
+          type: string
+          format: uuid
+          nullable: true
+        dueDate:
+          type: string
+          format: date
+      required:
+      - orderIds
     OrderCancelOperationRequest:
       type: object
       properties:
@@ -2735,6 +2843,20 @@ components:
           type: string
           format: uuid
           nullable: true
+    PlanForecast:
+      type: object
+      properties:
+        dueDates:
+          type: array
+          items:
+            type: string
+            format: date
+        planId:
+          type: string
+          format: uuid
+      required:
+      - dueDates
+      - planId
     PlanPreviewRequest:
       type: object
       description: A schedule as typed in the editor. `planId` names the plan being
@@ -3333,6 +3455,15 @@ components:
       required:
       - id
       - table
+    UpdatedOrders:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/WorkOrder'
+      required:
+      - results
     User:
       type: object
       properties:

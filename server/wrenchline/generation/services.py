@@ -9,11 +9,15 @@ from django.db.models import DateField, Exists, ExpressionWrapper, F, OuterRef, 
 from wrenchline.core.locks import try_advisory_lock
 from wrenchline.core.models import Organisation
 from wrenchline.core.transactions import WriteTransaction, begin_write
-from wrenchline.objects.models import ObjectStatus
 from wrenchline.orders.models import UNFINISHED_STATUSES, EmailStatus, WorkOrder
 from wrenchline.orders.services import get_next_order_number
 from wrenchline.orders.steps import Reading, build_step_results
-from wrenchline.plans.models import EMAIL_OUTPUTS, PRINT_OUTPUTS, MaintenancePlan
+from wrenchline.plans.models import (
+    EMAIL_OUTPUTS,
+    PRINT_OUTPUTS,
+    MaintenancePlan,
+    select_generating_plans,
+)
 from wrenchline.plans.schedule import compute_advance
 from wrenchline.resources.models import Resource
 
@@ -41,9 +45,8 @@ def _select_due_plans(organisation: Organisation, today: date) -> QuerySet[Maint
     )
     end_of_lead_time = ExpressionWrapper(Value(today) + F("lead_days"), DateField())
     return (
-        MaintenancePlan.objects.filter(organisation=organisation, active=True)
+        select_generating_plans(organisation)
         .filter(~Exists(unfinished_orders), next_due__lte=end_of_lead_time)
-        .exclude(object__status=ObjectStatus.RETIRED)
         .order_by("next_due", "id")
     )
 

@@ -3,8 +3,8 @@ from django.db import models
 
 from wrenchline.accounts.models import User
 from wrenchline.core.limits import MAX_NAME_LENGTH
-from wrenchline.core.models import VersionedModel
-from wrenchline.objects.models import MaintenanceObject
+from wrenchline.core.models import Organisation, VersionedModel
+from wrenchline.objects.models import MaintenanceObject, ObjectStatus
 from wrenchline.presets.models import PrinterPreset, RecipientGroup
 
 MAX_INTERVAL_VALUE = 999
@@ -94,3 +94,9 @@ class MaintenancePlan(VersionedModel):
 
     def __str__(self) -> str:
         return self.title
+
+
+def select_generating_plans(organisation: Organisation) -> models.QuerySet[MaintenancePlan]:
+    """Return the plans that generate orders: the active ones whose object is not retired."""
+    active_plans = MaintenancePlan.objects.filter(organisation=organisation, active=True)
+    return active_plans.exclude(object__status=ObjectStatus.RETIRED)

@@ -1,7 +1,9 @@
 """The date arithmetic of a repeating schedule."""
 
+from collections.abc import Iterator
 from dataclasses import dataclass
 from datetime import date, timedelta
+from itertools import count
 
 from dateutil.relativedelta import relativedelta
 
@@ -37,3 +39,8 @@ class Recurrence:
 
     def find_occurrence_after(self, day: date) -> date:
         return self.get_occurrence(self.find_index_after(day))
+
+    def iterate_occurrences(self, first_day: date) -> Iterator[date]:
+        """Yield every occurrence on or after `first_day`."""
+        first_index = self.find_index_after(first_day - timedelta(days=1))
+        return map(self.get_occurrence, count(first_index))

@@ -8,7 +8,7 @@ from django.template.defaultfilters import pluralize
 from django.utils import dateformat
 
 from wrenchline.plans.models import MaintenancePlan, ScheduleBasis
-from wrenchline.plans.recurrence import Recurrence
+from wrenchline.plans.recurrence import MONTHS_PER_UNIT, Recurrence
 
 
 class Advance(NamedTuple):
@@ -28,12 +28,21 @@ def compute_advance(plan: MaintenancePlan, due_date: date, today: date) -> Advan
     return Advance(recurrence.get_occurrence(next_index), next_index - following_index)
 
 
-def iterate_due_dates(plan: MaintenancePlan, today: date) -> Iterator[date]:
-    """Yield the due dates of the orders that `plan` generates if each is completed on time."""
-    due_date = plan.next_due
-    while True:
-        yield due_date
-        due_date = compute_advance(plan, due_date, today).next_due
+def iterate_due_dates(
+    plan: MaintenancePlan, today: date, first_day: date = date.min
+) -> Iterator[date]:
+    """Yield the due dates, from `first_day` on, of future orders if each is completed on time."""
+    if plan.next_due >= first_day:
+        yield plan.next_due
+    due_date = compute_advance(plan, plan.next_due, today).next_due
+    if _follows_completion(plan) and plan.interval_unit in MONTHS_PER_UNIT:
+        # Each date depends on the one before: Jan 31 gives Feb 28, which gives Mar 28.
+        while True:
+            if due_date >= first_day:
+                yield due_date
+            due_date = add_interval(plan, due_date)
+    else:
+        yield from _build_recurrence(plan, due_date).iterate_occurrences(max(due_date, first_day))
 
 
 def compute_next_due(plan: MaintenancePlan, changes: dict[str, Any], today: date) -> date:
@@ -61,7 +70,7 @@ def describe_schedule(plan: MaintenancePlan) -> str:
     if plan.interval_value > 1:
         interval = f"{plan.interval_value} {plan.interval_unit}s"
     parts = [f"Every {interval} from {dateformat.format(plan.start_date, 'j M Y')}"]
-    if plan.schedule_basis == ScheduleBasis.COMPLETION_DATE:
+    if _follows_completion(plan):
         parts.append("counted from completion")
     if plan.lead_days:
         parts.append(f"{plan.lead_days} lead day{pluralize(plan.lead_days)}")
@@ -71,6 +80,9 @@ def describe_schedule(plan: MaintenancePlan) -> str:
 
 
 def _build_recurrence(plan: MaintenancePlan, due_date: date) -> Recurrence:
-    follows_completion = plan.schedule_basis == ScheduleBasis.COMPLETION_DATE
-    anchor = due_date if follows_completion else plan.start_date
+    anchor = due_date if _follows_completion(plan) else plan.start_date
     return Recurrence(anchor, plan.interval_value, plan.interval_unit)
+
+
+def _follows_completion(plan: MaintenancePlan) -> bool:
+    return plan.schedule_basis == ScheduleBasis.COMPLETION_DATE

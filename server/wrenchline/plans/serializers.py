@@ -14,7 +14,7 @@ from wrenchline.core.fields import (
     TextField,
 )
 from wrenchline.core.limits import MAX_STEP_COUNT, MAX_UNIT_LENGTH
-from wrenchline.core.serializers import ApiSerializer, RecordSerializer
+from wrenchline.core.serializers import ApiSerializer, Fields, RecordSerializer
 from wrenchline.plans.models import (
     MAX_INTERVAL_VALUE,
     IntervalUnit,
@@ -108,3 +108,28 @@ class PlanPreviewSerializer(ApiSerializer):
 
 class DueDatesSerializer(ApiSerializer):
     due_dates = serializers.ListField(child=serializers.DateField())
+
+
+class ForecastQuerySerializer(ApiSerializer):
+    def get_fields(self) -> Fields:
+        # `from` is a keyword, so it cannot be a class attribute.
+        return {
+            "from": BoundedDateField(source="first_day", help_text="The first day to include."),
+            "to": BoundedDateField(
+                source="last_day",
+                help_text="The last day to include, at most the end of this month next year.",
+            ),
+        }
+
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        if attrs["last_day"] < attrs["first_day"]:
+            raise serializers.ValidationError({"to": "The end must not be before the start."})
+        return attrs
+
+
+class PlanForecastSerializer(DueDatesSerializer):
+    plan_id = serializers.UUIDField()
+
+
+class ForecastSerializer(ApiSerializer):
+    results = PlanForecastSerializer(many=True)

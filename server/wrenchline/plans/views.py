@@ -13,9 +13,12 @@ from wrenchline.core.serializers import validate_input
 from wrenchline.core.transactions import WriteTransaction
 from wrenchline.core.views import RecordViewSet
 from wrenchline.plans import services
+from wrenchline.plans.forecast import compute_forecast
 from wrenchline.plans.models import MaintenancePlan
 from wrenchline.plans.serializers import (
     DueDatesSerializer,
+    ForecastQuerySerializer,
+    ForecastSerializer,
     MaintenancePlanSerializer,
     PlanPreviewSerializer,
 )
@@ -37,6 +40,7 @@ class PlanViewSet(RecordViewSet[MaintenancePlan]):
         "partial_update": PLANNING_ROLES,
         "destroy": PLANNING_ROLES,
         "preview_due_dates": PLANNING_ROLES,
+        "get_forecast": ALL_ROLES,
     }
 
     def create_record(self, write: WriteTransaction, values: dict[str, Any]) -> MaintenancePlan:
@@ -61,3 +65,12 @@ class PlanViewSet(RecordViewSet[MaintenancePlan]):
             today=get_organisation(request).get_today(),
         )
         return Response(DueDatesSerializer({"due_dates": due_dates}).data)
+
+    @extend_schema(parameters=[ForecastQuerySerializer], responses=ForecastSerializer)
+    @action(detail=False, url_path="forecast")
+    def get_forecast(self, request: Request) -> Response:
+        """Returns the due dates of orders not yet generated, if each is completed on time."""
+        period = validate_input(ForecastQuerySerializer, request.query_params, request)
+        forecast = compute_forecast(get_organisation(request), **period)
+        results = [{"planId": plan_id, "dueDates": dates} for plan_id, dates in forecast.items()]
+        return Response({"results": results})

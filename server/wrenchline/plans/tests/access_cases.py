@@ -18,6 +18,7 @@ ACCESS_CASES = [
     AccessCase("GET", "/plans", EVERY_ROLE, PlanFactory),
     AccessCase("POST", "/plans", ADMIN_AND_PLANNER, PlanFactory, REFERENCES),
     AccessCase("POST", "/plans/preview", ADMIN_AND_PLANNER, references={"planId": PlanFactory}),
+    AccessCase("GET", "/plans/forecast", EVERY_ROLE),
     AccessCase("GET", "/plans/{id}", EVERY_ROLE, PlanFactory),
     AccessCase("PATCH", "/plans/{id}", ADMIN_AND_PLANNER, PlanFactory, REFERENCES),
     AccessCase("DELETE", "/plans/{id}", ADMIN_AND_PLANNER, PlanFactory),
