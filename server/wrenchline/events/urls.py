@@ -1,3 +1,7 @@
-from django.urls import URLPattern
+from wrenchline.core.routers import RecordRouter
+from wrenchline.events.views import EventViewSet
 
-urlpatterns: list[URLPattern] = []
+router = RecordRouter()
+router.register("events", EventViewSet)
+
+urlpatterns = router.urls
