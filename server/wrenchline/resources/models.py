@@ -11,6 +11,8 @@ from wrenchline.objects.models import MaintenanceObject
 from wrenchline.orders.models import WorkOrder
 
 MAX_MINUTES = 1440
+# A reading on the checklist is named by its step's text.
+MAX_MEASUREMENT_NAME_LENGTH = 500
 
 
 class ResourceParentType(models.TextChoices):
@@ -54,6 +56,7 @@ class Resource(VersionedModel):
         expression=Coalesce("event", "work_order", output_field=models.UUIDField()),
         output_field=models.UUIDField(),
         db_persist=True,
+        db_index=True,
     )
     kind = models.CharField(max_length=16, choices=ResourceKind)
 
@@ -71,7 +74,7 @@ class Resource(VersionedModel):
     )
     unit = models.CharField(max_length=MAX_UNIT_LENGTH, blank=True)
 
-    measurement_name = models.CharField(max_length=MAX_NAME_LENGTH, blank=True)
+    measurement_name = models.CharField(max_length=MAX_MEASUREMENT_NAME_LENGTH, blank=True)
     measured_value = models.DecimalField(
         max_digits=DECIMAL_DIGITS, decimal_places=DECIMAL_PLACES, null=True, blank=True
     )
@@ -102,6 +105,8 @@ class Resource(VersionedModel):
     received_at = models.DateTimeField(default=timezone.now, editable=False)
     # True if the entry was made offline and arrived after its order was completed.
     is_late_entry = models.BooleanField(default=False, editable=False)
+    # The device that wrote the current version, against which conflicts are recognised.
+    last_editor_id = models.UUIDField(null=True, editable=False)
 
     class Meta(VersionedModel.Meta):
         constraints = [

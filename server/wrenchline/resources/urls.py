@@ -1,3 +1,7 @@
-from django.urls import URLPattern
+from wrenchline.core.routers import RecordRouter
+from wrenchline.resources.views import ResourceViewSet
 
-urlpatterns: list[URLPattern] = []
+router = RecordRouter()
+router.register("resources", ResourceViewSet)
+
+urlpatterns = router.urls
