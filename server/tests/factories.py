@@ -124,6 +124,28 @@ class EventFactory(RecordFactory):
     created_by = build_related(UserFactory)
 
 
+class AttachmentFactory(RecordFactory):
+    """A photo on an order. Pass `event` or `object` to attach it to that instead."""
+
+    class Meta:
+        model = "attachments.Attachment"
+
+    class Params:
+        has_other_parent = factory.LazyAttribute(lambda row: bool(row.event or row.object))
+
+    event = None
+    object = None
+    work_order = factory.Maybe("has_other_parent", None, build_related(OrderFactory))
+    kind = "photo"
+    file_name = "photo.jpg"
+    file = factory.django.ImageField(width=64, height=48)
+    thumbnail = factory.django.ImageField(width=64, height=48)
+    byte_size = factory.SelfAttribute("file.size")
+    width = 64
+    height = 48
+    created_by = build_related(UserFactory)
+
+
 class ResourceFactory(RecordFactory):
     """Staff time on an order. Pass `event` to attach it to an event instead."""
 

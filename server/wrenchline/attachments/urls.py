@@ -1,3 +1,7 @@
-from django.urls import URLPattern
+from wrenchline.attachments.views import AttachmentViewSet
+from wrenchline.core.routers import RecordRouter
 
-urlpatterns: list[URLPattern] = []
+router = RecordRouter()
+router.register("attachments", AttachmentViewSet)
+
+urlpatterns = router.urls

@@ -48,13 +48,14 @@ def update_object(
 
 
 def delete_object(write: WriteTransaction, *, record: MaintenanceObject) -> None:
-    """Delete `record` with its plans and logged changes, unless it has children or history."""
+    """Delete `record`, its plans, changes and attachments, unless it has children or history."""
     if record.children.exists():
         raise RuleViolationError(
             "This object contains other objects, so it can only be retired.", "object_has_children"
         )
+    dependents = [*record.plans.all(), *record.changes.all(), *record.attachments.all()]
     try:
-        for dependent in [*record.plans.all(), *record.changes.all(), record]:
+        for dependent in [*dependents, record]:
             write.delete_record(dependent)
     except ProtectedError as error:
         raise RuleViolationError(
