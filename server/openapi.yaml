@@ -3,6 +3,161 @@ info:
   title: Wrenchline API
   version: 1.0.0
 paths:
+  /attachments:
+    get:
+      operationId: attachments_list
+      parameters:
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - name: offset
+        required: false
+        in: query
+        description: The initial index from which to return the results.
+        schema:
+          type: integer
+      - in: query
+        name: parentId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - attachments
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedAttachmentList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: attachments_create
+      description: Stores a photo or document. A repeated `id` returns the stored
+        attachment with 200.
+      tags:
+      - attachments
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/AttachmentRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Attachment'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Attachment'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /attachments/{id}:
+    delete:
+      operationId: attachments_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - attachments
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /attachments/{id}/file:
+    get:
+      operationId: attachments_file_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - attachments
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /attachments/{id}/thumbnail:
+    get:
+      operationId: attachments_thumbnail_retrieve
+      description: Returns a small version of a photo. A document has none.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - attachments
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /auth/login:
     post:
       operationId: auth_login_create
@@ -221,6 +376,146 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/StarterCodes'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /events:
+    get:
+      operationId: events_list
+      parameters:
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: objectId
+        schema:
+          type: string
+          format: uuid
+      - name: offset
+        required: false
+        in: query
+        description: The initial index from which to return the results.
+        schema:
+          type: integer
+      - in: query
+        name: type
+        schema:
+          type: string
+          x-spec-enum-id: 025c99f0f7c50575
+          enum:
+          - acceptance
+          - audit_action
+          - conversion
+          - fault
+          - other
+          - repair
+      - in: query
+        name: workOrderId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - events
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedEventList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: events_create
+      tags:
+      - events
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EventRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Event'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /events/{id}:
+    get:
+      operationId: events_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Event'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /events/{id}/void:
+    post:
+      operationId: events_void_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EventVoidRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Event'
           description: ''
         default:
           description: Error
@@ -1304,6 +1599,149 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /resources:
+    get:
+      operationId: resources_list
+      parameters:
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - name: offset
+        required: false
+        in: query
+        description: The initial index from which to return the results.
+        schema:
+          type: integer
+      - in: query
+        name: parentId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - resources
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedResourceList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: resources_create
+      tags:
+      - resources
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ResourceRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Resource'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /resources/{id}:
+    get:
+      operationId: resources_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - resources
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Resource'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: resources_partial_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - resources
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedResourceRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Resource'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: resources_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - resources
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /selections:
     get:
       operationId: selections_list
@@ -1508,6 +1946,91 @@ paths:
                 $ref: '#/components/schemas/Error'
 components:
   schemas:
+    Attachment:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        version:
+          type: integer
+          readOnly: true
+        parentType:
+          enum:
+          - event
+          - work_order
+          - object
+          type: string
+          x-spec-enum-id: a7177cf6fd7d5151
+        parentId:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - photo
+          - document
+          type: string
+          x-spec-enum-id: 20cd5b9713eb334f
+          readOnly: true
+        fileName:
+          type: string
+          readOnly: true
+        byteSize:
+          type: integer
+          readOnly: true
+        width:
+          type: integer
+          readOnly: true
+          nullable: true
+        height:
+          type: integer
+          readOnly: true
+          nullable: true
+        createdBy:
+          type: string
+          format: uuid
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - byteSize
+      - createdAt
+      - createdBy
+      - fileName
+      - height
+      - id
+      - kind
+      - parentId
+      - parentType
+      - version
+      - width
+    AttachmentRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        parentType:
+          enum:
+          - event
+          - work_order
+          - object
+          type: string
+          x-spec-enum-id: a7177cf6fd7d5151
+        parentId:
+          type: string
+          format: uuid
+        file:
+          type: string
+          format: binary
+          writeOnly: true
+          description: A JPEG, PNG or WebP photo or a PDF, of at most 25 MB.
+      required:
+      - file
+      - parentId
+      - parentType
     CancellationRequest:
       type: object
       properties:
@@ -1590,14 +2113,29 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/WorkOrder'
+        events:
+          type: array
+          items:
+            $ref: '#/components/schemas/Event'
+        resources:
+          type: array
+          items:
+            $ref: '#/components/schemas/Resource'
+        attachments:
+          type: array
+          items:
+            $ref: '#/components/schemas/Attachment'
       required:
+      - attachments
       - changes
       - codes
+      - events
       - objects
       - orders
       - plans
       - printers
       - recipients
+      - resources
       - selections
       - users
     Code:
@@ -1705,6 +2243,253 @@ components:
       - code
       - fields
       - message
+    Event:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        version:
+          type: integer
+          readOnly: true
+        objectId:
+          type: string
+          format: uuid
+        workOrderId:
+          type: string
+          format: uuid
+          nullable: true
+        followUpOrderId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        type:
+          enum:
+          - fault
+          - repair
+          - conversion
+          - acceptance
+          - audit_action
+          - other
+          type: string
+          x-spec-enum-id: 025c99f0f7c50575
+        occurredAt:
+          type: string
+          format: date-time
+        description:
+          type: string
+          maxLength: 4000
+        causeCodeId:
+          type: string
+          format: uuid
+          nullable: true
+        faultCodeId:
+          type: string
+          format: uuid
+          nullable: true
+        feedbackCodeId:
+          type: string
+          format: uuid
+          nullable: true
+        createdBy:
+          type: string
+          format: uuid
+          readOnly: true
+        receivedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        voidedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        voidedBy:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        voidReason:
+          type: string
+          readOnly: true
+      required:
+      - causeCodeId
+      - createdBy
+      - description
+      - faultCodeId
+      - feedbackCodeId
+      - followUpOrderId
+      - id
+      - objectId
+      - occurredAt
+      - receivedAt
+      - type
+      - version
+      - voidReason
+      - voidedAt
+      - voidedBy
+      - workOrderId
+    EventCreateOperationRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - event.create
+          type: string
+          x-spec-enum-id: 65e2d7696c0caef5
+        recordId:
+          type: string
+          format: uuid
+          description: The record that the operation creates or changes.
+        baseVersion:
+          type: integer
+          minimum: 0
+          nullable: true
+          description: The version of the affected order that the device held. For
+            `resource.update` and `resource.delete`, the version of the resource serves
+            too.
+        recordedAt:
+          type: string
+          format: date-time
+          description: The device time of the entry.
+        payload:
+          $ref: '#/components/schemas/EventRequest'
+      required:
+      - id
+      - payload
+      - recordId
+      - type
+    EventRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        objectId:
+          type: string
+          format: uuid
+        workOrderId:
+          type: string
+          format: uuid
+          nullable: true
+        followUp:
+          allOf:
+          - $ref: '#/components/schemas/FollowUpRequest'
+          writeOnly: true
+          nullable: true
+          description: Creates an order without a plan on the event's object.
+        type:
+          enum:
+          - fault
+          - repair
+          - conversion
+          - acceptance
+          - audit_action
+          - other
+          type: string
+          x-spec-enum-id: 025c99f0f7c50575
+        occurredAt:
+          type: string
+          format: date-time
+        description:
+          type: string
+          minLength: 1
+          maxLength: 4000
+        causeCodeId:
+          type: string
+          format: uuid
+          nullable: true
+        faultCodeId:
+          type: string
+          format: uuid
+          nullable: true
+        feedbackCodeId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - description
+      - objectId
+      - occurredAt
+      - type
+    EventVoidOperationRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - event.void
+          type: string
+          x-spec-enum-id: 7dc6c4ee79b8cae8
+        recordId:
+          type: string
+          format: uuid
+          description: The record that the operation creates or changes.
+        baseVersion:
+          type: integer
+          minimum: 0
+          nullable: true
+          description: The version of the affected order that the device held. For
+            `resource.update` and `resource.delete`, the version of the resource serves
+            too.
+        recordedAt:
+          type: string
+          format: date-time
+          description: The device time of the entry.
+        payload:
+          $ref: '#/components/schemas/EventVoidRequest'
+      required:
+      - id
+      - payload
+      - recordId
+      - type
+    EventVoidRequest:
+      type: object
+      properties:
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 4000
+      required:
+      - reason
+    FollowUp:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+          maxLength: 120
+        dueDate:
+          type: string
+          format: date
+      required:
+      - dueDate
+      - id
+      - title
+    FollowUpRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        dueDate:
+          type: string
+          format: date
+      required:
+      - dueDate
+      - title
     Forecast:
       type: object
       properties:
@@ -2160,6 +2945,11 @@ components:
       - $ref: '#/components/schemas/OrderCodesOperationRequest'
       - $ref: '#/components/schemas/OrderCompleteOperationRequest'
       - $ref: '#/components/schemas/OrderCancelOperationRequest'
+      - $ref: '#/components/schemas/EventCreateOperationRequest'
+      - $ref: '#/components/schemas/EventVoidOperationRequest'
+      - $ref: '#/components/schemas/ResourceCreateOperationRequest'
+      - $ref: '#/components/schemas/ResourceUpdateOperationRequest'
+      - $ref: '#/components/schemas/ResourceDeleteOperationRequest'
       discriminator:
         propertyName: type
         mapping:
@@ -2168,6 +2958,11 @@ components:
           order.codes: '#/components/schemas/OrderCodesOperationRequest'
           order.complete: '#/components/schemas/OrderCompleteOperationRequest'
           order.cancel: '#/components/schemas/OrderCancelOperationRequest'
+          event.create: '#/components/schemas/EventCreateOperationRequest'
+          event.void: '#/components/schemas/EventVoidOperationRequest'
+          resource.create: '#/components/schemas/ResourceCreateOperationRequest'
+          resource.update: '#/components/schemas/ResourceUpdateOperationRequest'
+          resource.delete: '#/components/schemas/ResourceDeleteOperationRequest'
     OperationResult:
       type: object
       properties:
@@ -2232,7 +3027,9 @@ components:
           type: integer
           minimum: 0
           nullable: true
-          description: The version of the affected order that the device held.
+          description: The version of the affected order that the device held. For
+            `resource.update` and `resource.delete`, the version of the resource serves
+            too.
         recordedAt:
           type: string
           format: date-time
@@ -2263,7 +3060,9 @@ components:
           type: integer
           minimum: 0
           nullable: true
-          description: The version of the affected order that the device held.
+          description: The version of the affected order that the device held. For
+            `resource.update` and `resource.delete`, the version of the resource serves
+            too.
         recordedAt:
           type: string
           format: date-time
@@ -2310,7 +3109,9 @@ components:
           type: integer
           minimum: 0
           nullable: true
-          description: The version of the affected order that the device held.
+          description: The version of the affected order that the device held. For
+            `resource.update` and `resource.delete`, the version of the resource serves
+            too.
         recordedAt:
           type: string
           format: date-time
@@ -2341,7 +3142,9 @@ components:
           type: integer
           minimum: 0
           nullable: true
-          description: The version of the affected order that the device held.
+          description: The version of the affected order that the device held. For
+            `resource.update` and `resource.delete`, the version of the resource serves
+            too.
         recordedAt:
           type: string
           format: date-time
@@ -2369,7 +3172,9 @@ components:
           type: integer
           minimum: 0
           nullable: true
-          description: The version of the affected order that the device held.
+          description: The version of the affected order that the device held. For
+            `resource.update` and `resource.delete`, the version of the resource serves
+            too.
         recordedAt:
           type: string
           format: date-time
@@ -2423,6 +3228,29 @@ components:
       required:
       - name
       - timeZone
+    PaginatedAttachmentList:
+      type: object
+      required:
+      - count
+      - results
+      properties:
+        count:
+          type: integer
+          example: 123
+        next:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?offset=400&limit=100
+        previous:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?offset=200&limit=100
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Attachment'
     PaginatedCodeList:
       type: object
       required:
@@ -2446,6 +3274,29 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Code'
+    PaginatedEventList:
+      type: object
+      required:
+      - count
+      - results
+      properties:
+        count:
+          type: integer
+          example: 123
+        next:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?offset=400&limit=100
+        previous:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?offset=200&limit=100
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Event'
     PaginatedMaintenanceObjectList:
       type: object
       required:
@@ -2538,6 +3389,29 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/RecipientGroup'
+    PaginatedResourceList:
+      type: object
+      required:
+      - count
+      - results
+      properties:
+        count:
+          type: integer
+          example: 123
+        next:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?offset=400&limit=100
+        previous:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?offset=200&limit=100
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Resource'
     PaginatedSavedSelectionList:
       type: object
       required:
@@ -2770,6 +3644,83 @@ components:
             maxLength: 254
           maxItems: 50
           minItems: 1
+    PatchedResourceRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        parentType:
+          enum:
+          - event
+          - work_order
+          type: string
+          x-spec-enum-id: d03fa265d993a069
+        parentId:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - time
+          - part
+          - measurement
+          - tool
+          type: string
+          x-spec-enum-id: 40e11d02632043a2
+        personId:
+          type: string
+          format: uuid
+          nullable: true
+        minutes:
+          type: integer
+          maximum: 1440
+          minimum: 1
+          nullable: true
+        partName:
+          type: string
+          maxLength: 120
+        partNo:
+          type: string
+          maxLength: 120
+        quantity:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,6})?$
+          nullable: true
+        unit:
+          type: string
+          maxLength: 20
+        measurementName:
+          type: string
+          maxLength: 500
+        measuredValue:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,6})?$
+          nullable: true
+        lowerLimit:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,6})?$
+          nullable: true
+        upperLimit:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,6})?$
+          nullable: true
+        stepId:
+          type: string
+          format: uuid
+          nullable: true
+          description: A measurement step of the order. It supplies an omitted name,
+            unit or limit.
+        toolObjectId:
+          type: string
+          format: uuid
+          nullable: true
+        recordedAt:
+          type: string
+          format: date-time
     PatchedSavedSelectionRequest:
       type: object
       properties:
@@ -3068,6 +4019,387 @@ components:
           minLength: 1
       required:
       - refresh
+    Resource:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        version:
+          type: integer
+          readOnly: true
+        parentType:
+          enum:
+          - event
+          - work_order
+          type: string
+          x-spec-enum-id: d03fa265d993a069
+        parentId:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - time
+          - part
+          - measurement
+          - tool
+          type: string
+          x-spec-enum-id: 40e11d02632043a2
+        personId:
+          type: string
+          format: uuid
+          nullable: true
+        minutes:
+          type: integer
+          maximum: 1440
+          minimum: 1
+          nullable: true
+        partName:
+          type: string
+          maxLength: 120
+        partNo:
+          type: string
+          maxLength: 120
+        quantity:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,6})?$
+          nullable: true
+        unit:
+          type: string
+          maxLength: 20
+        measurementName:
+          type: string
+          maxLength: 500
+        measuredValue:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,6})?$
+          nullable: true
+        lowerLimit:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,6})?$
+          nullable: true
+        upperLimit:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,6})?$
+          nullable: true
+        outOfLimit:
+          type: boolean
+          readOnly: true
+        stepId:
+          type: string
+          format: uuid
+          nullable: true
+          description: A measurement step of the order. It supplies an omitted name,
+            unit or limit.
+        toolObjectId:
+          type: string
+          format: uuid
+          nullable: true
+        toolCalibrationState:
+          enum:
+          - not_required
+          - never
+          - valid
+          - overdue
+          - failed
+          type: string
+          x-spec-enum-id: 068633a5addefd28
+          readOnly: true
+        createdBy:
+          type: string
+          format: uuid
+          readOnly: true
+        recordedAt:
+          type: string
+          format: date-time
+        receivedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        isLateEntry:
+          type: boolean
+          readOnly: true
+      required:
+      - createdBy
+      - id
+      - isLateEntry
+      - kind
+      - lowerLimit
+      - measuredValue
+      - measurementName
+      - minutes
+      - outOfLimit
+      - parentId
+      - parentType
+      - partName
+      - partNo
+      - personId
+      - quantity
+      - receivedAt
+      - recordedAt
+      - stepId
+      - toolCalibrationState
+      - toolObjectId
+      - unit
+      - upperLimit
+      - version
+    ResourceChangeRequest:
+      type: object
+      description: Changes the fields that are present. The parent and the kind cannot
+        change.
+      properties:
+        parentType:
+          enum:
+          - event
+          - work_order
+          type: string
+          x-spec-enum-id: d03fa265d993a069
+        parentId:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - time
+          - part
+          - measurement
+          - tool
+          type: string
+          x-spec-enum-id: 40e11d02632043a2
+        personId:
+          type: string
+          format: uuid
+          nullable: true
+        minutes:
+          type: integer
+          maximum: 1440
+          minimum: 1
+          nullable: true
+        partName:
+          type: string
+          maxLength: 120
+        partNo:
+          type: string
+          maxLength: 120
+        quantity:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,6})?$
+          nullable: true
+        unit:
+          type: string
+          maxLength: 20
+        measurementName:
+          type: string
+          maxLength: 500
+        measuredValue:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,6})?$
+          nullable: true
+        lowerLimit:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,6})?$
+          nullable: true
+        upperLimit:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,6})?$
+          nullable: true
+        stepId:
+          type: string
+          format: uuid
+          nullable: true
+          description: A measurement step of the order. It supplies an omitted name,
+            unit or limit.
+        toolObjectId:
+          type: string
+          format: uuid
+          nullable: true
+        recordedAt:
+          type: string
+          format: date-time
+    ResourceCreateOperationRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - resource.create
+          type: string
+          x-spec-enum-id: 6ab35376942862a1
+        recordId:
+          type: string
+          format: uuid
+          description: The record that the operation creates or changes.
+        baseVersion:
+          type: integer
+          minimum: 0
+          nullable: true
+          description: The version of the affected order that the device held. For
+            `resource.update` and `resource.delete`, the version of the resource serves
+            too.
+        recordedAt:
+          type: string
+          format: date-time
+          description: The device time of the entry.
+        payload:
+          $ref: '#/components/schemas/ResourceRequest'
+      required:
+      - id
+      - payload
+      - recordId
+      - type
+    ResourceDeleteOperationRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - resource.delete
+          type: string
+          x-spec-enum-id: b9ff058cc1c02028
+        recordId:
+          type: string
+          format: uuid
+          description: The record that the operation creates or changes.
+        baseVersion:
+          type: integer
+          minimum: 0
+          nullable: true
+          description: The version of the affected order that the device held. For
+            `resource.update` and `resource.delete`, the version of the resource serves
+            too.
+        recordedAt:
+          type: string
+          format: date-time
+          description: The device time of the entry.
+      required:
+      - id
+      - recordId
+      - type
+    ResourceRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        parentType:
+          enum:
+          - event
+          - work_order
+          type: string
+          x-spec-enum-id: d03fa265d993a069
+        parentId:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - time
+          - part
+          - measurement
+          - tool
+          type: string
+          x-spec-enum-id: 40e11d02632043a2
+        personId:
+          type: string
+          format: uuid
+          nullable: true
+        minutes:
+          type: integer
+          maximum: 1440
+          minimum: 1
+          nullable: true
+        partName:
+          type: string
+          maxLength: 120
+        partNo:
+          type: string
+          maxLength: 120
+        quantity:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,6})?$
+          nullable: true
+        unit:
+          type: string
+          maxLength: 20
+        measurementName:
+          type: string
+          maxLength: 500
+        measuredValue:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,6})?$
+          nullable: true
+        lowerLimit:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,6})?$
+          nullable: true
+        upperLimit:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,6})?$
+          nullable: true
+        stepId:
+          type: string
+          format: uuid
+          nullable: true
+          description: A measurement step of the order. It supplies an omitted name,
+            unit or limit.
+        toolObjectId:
+          type: string
+          format: uuid
+          nullable: true
+        recordedAt:
+          type: string
+          format: date-time
+      required:
+      - kind
+      - parentId
+      - parentType
+    ResourceUpdateOperationRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - resource.update
+          type: string
+          x-spec-enum-id: dc7fe1cac0b16396
+        recordId:
+          type: string
+          format: uuid
+          description: The record that the operation creates or changes.
+        baseVersion:
+          type: integer
+          minimum: 0
+          nullable: true
+          description: The version of the affected order that the device held. For
+            `resource.update` and `resource.delete`, the version of the resource serves
+            too.
+        recordedAt:
+          type: string
+          format: date-time
+          description: The device time of the entry.
+        payload:
+          $ref: '#/components/schemas/ResourceChangeRequest'
+      required:
+      - id
+      - payload
+      - recordId
+      - type
     SavedSelection:
       type: object
       properties:
@@ -3447,8 +4779,11 @@ components:
           - selections
           - plans
           - orders
+          - events
+          - resources
+          - attachments
           type: string
-          x-spec-enum-id: 17b1b1b88e25498e
+          x-spec-enum-id: f6dd38b92185067a
         id:
           type: string
           format: uuid

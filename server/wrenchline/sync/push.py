@@ -15,7 +15,8 @@ from wrenchline.core.serializers import validate_input
 from wrenchline.core.transactions import WriteTransaction
 from wrenchline.core.views import begin_request_write
 from wrenchline.orders.conflicts import has_conflict
-from wrenchline.sync.handlers import HANDLERS_BY_TYPE
+from wrenchline.resources.conflicts import has_resource_conflict
+from wrenchline.sync.handlers import HANDLERS_BY_TYPE, RESOURCE_EDIT_HANDLERS
 from wrenchline.sync.models import OperationResult, OperationStatus
 from wrenchline.sync.push_serializers import OperationSerializer
 
@@ -67,10 +68,16 @@ def _apply_operation(write: WriteTransaction, request: Request, body: dict[str, 
         base_version=values["base_version"],
         recorded_at=values.get("recorded_at", write.now),
     )
-    order_id = handler.apply(write, operation)
-    if order_id is None or operation.base_version is None:
+    if operation.base_version is None:
+        handler.apply(write, operation)
         return False
-    return has_conflict(write, order_id, operation.base_version)
+    # Applying the operation replaces the resource's last editor, so this check comes first.
+    overwrites_resource = handler in RESOURCE_EDIT_HANDLERS and has_resource_conflict(
+        write, operation.record_id, operation.base_version
+    )
+    if order_id := handler.apply(write, operation):
+        return has_conflict(write, order_id, operation.base_version)
+    return overwrites_resource
 
 
 def _build_failed_result(operation_id: UUID) -> OperationResult:

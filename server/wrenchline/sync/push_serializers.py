@@ -22,7 +22,8 @@ class OperationSerializer(ApiSerializer):
         min_value=0,
         allow_null=True,
         default=None,
-        help_text="The version of the affected order that the device held.",
+        help_text="The version of the affected order that the device held. For `resource.update` "
+        "and `resource.delete`, the version of the resource serves too.",
     )
     recorded_at = BoundedDateTimeField(required=False, help_text="The device time of the entry.")
     payload = serializers.DictField(default=dict)

@@ -10,15 +10,18 @@ from django.db.models import Q
 
 from wrenchline.accounts.models import User
 from wrenchline.accounts.serializers import UserSerializer, redact_user
+from wrenchline.attachments.serializers import AttachmentSerializer
 from wrenchline.codes.serializers import CodeSerializer
 from wrenchline.core.models import VersionedModel
 from wrenchline.core.roles import ALL_ROLES, Role
 from wrenchline.core.serializers import RecordSerializer
+from wrenchline.events.serializers import EventSerializer
 from wrenchline.objects.serializers import MaintenanceObjectSerializer, ObjectChangeSerializer
 from wrenchline.orders.models import UNFINISHED_STATUSES
 from wrenchline.orders.serializers import WorkOrderSerializer
 from wrenchline.plans.serializers import MaintenancePlanSerializer
 from wrenchline.presets.serializers import PrinterPresetSerializer, RecipientGroupSerializer
+from wrenchline.resources.serializers import ResourceSerializer
 from wrenchline.selections.serializers import SavedSelectionSerializer
 
 HISTORY_WINDOW = timedelta(days=90)
@@ -56,6 +59,18 @@ def match_recent_changes(start: datetime) -> Q:
     return Q(changed_at__gte=start)
 
 
+def match_recent_events(start: datetime, prefix: str = "") -> Q:
+    return Q((f"{prefix}received_at__gte", start))
+
+
+def match_recent_parents(start: datetime) -> Q:
+    return match_recent_orders(start, "work_order__") | match_recent_events(start, "event__")
+
+
+def match_recent_attachments(start: datetime) -> Q:
+    return match_recent_parents(start) | Q(object__isnull=False)
+
+
 TABLES = [
     ReplicatedTable(UserSerializer, redact_row=redact_user),
     ReplicatedTable(MaintenanceObjectSerializer),
@@ -66,4 +81,7 @@ TABLES = [
     ReplicatedTable(SavedSelectionSerializer, owner_field="user"),
     ReplicatedTable(MaintenancePlanSerializer),
     ReplicatedTable(WorkOrderSerializer, build_recency_condition=match_recent_orders),
+    ReplicatedTable(EventSerializer, build_recency_condition=match_recent_events),
+    ReplicatedTable(ResourceSerializer, build_recency_condition=match_recent_parents),
+    ReplicatedTable(AttachmentSerializer, build_recency_condition=match_recent_attachments),
 ]
