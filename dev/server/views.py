@@ -8,16 +8,16 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
-from dev.demo.data.people import ADMIN, PLANNER, SECOND_TECHNICIAN, TECHNICIAN
+from dev.demo.data.people import ALEX, JO, MORGAN, SAM
 from dev.demo.loader import create_demo_organisation, create_empty_organisation, create_new_admin
 from dev.demo.logins import PASSWORD, replace_domain
 from wrenchline.core.serializers import ApiSerializer, validate_input
 
 PEOPLE_BY_RESPONSE_KEY = {
-    "admin": ADMIN,
-    "planner": PLANNER,
-    "technician": TECHNICIAN,
-    "secondTechnician": SECOND_TECHNICIAN,
+    "admin": MORGAN,
+    "planner": SAM,
+    "technician": ALEX,
+    "secondTechnician": JO,
 }
 
 

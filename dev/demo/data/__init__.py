@@ -1,0 +1,1 @@
+"""What the demo plant holds. These modules are tables; `builders` turns them into records."""

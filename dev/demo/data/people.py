@@ -1,21 +1,17 @@
-from typing import NamedTuple
-
 from dev.demo.logins import EMAILS_BY_ROLE
+from dev.demo.specs import Person
 from wrenchline.core.roles import Role
 
+MORGAN = Person("Morgan Diaz", EMAILS_BY_ROLE["Administrator"], Role.ADMIN)
+SAM = Person("Sam Okafor", EMAILS_BY_ROLE["Planner"], Role.PLANNER)
+ALEX = Person("Alex Reed", EMAILS_BY_ROLE["Technician"], Role.TECHNICIAN)
+JO = Person("Jo Keller", "jo.keller@example.com", Role.TECHNICIAN)
+CHRIS = Person("Chris Novak", "chris.novak@example.com", Role.TECHNICIAN, deactivation_day=-70)
+PRIYA = Person("Priya Nair", "priya.nair@example.com", Role.TECHNICIAN, is_invited=True)
 
-class Person(NamedTuple):
-    name: str
-    email: str
-    role: Role
-    active: bool = True
-    invitation_pending: bool = False
+ACTIVE_PEOPLE = [MORGAN, SAM, ALEX, JO]
+PEOPLE = [*ACTIVE_PEOPLE, CHRIS, PRIYA]
+# The people among whom routine work is shared.
+TECHNICIANS = [ALEX, JO, CHRIS]
 
-
-ADMIN = Person("Morgan Diaz", EMAILS_BY_ROLE["Administrator"], Role.ADMIN)
-PLANNER = Person("Sam Okafor", EMAILS_BY_ROLE["Planner"], Role.PLANNER)
-TECHNICIAN = Person("Alex Reed", EMAILS_BY_ROLE["Technician"], Role.TECHNICIAN)
-SECOND_TECHNICIAN = Person("Jo Keller", "jo.keller@example.com", Role.TECHNICIAN)
 NEW_ADMIN = Person("Taylor Brooks", EMAILS_BY_ROLE["New administrator"], Role.ADMIN)
-
-ACTIVE_PEOPLE = [ADMIN, PLANNER, TECHNICIAN, SECOND_TECHNICIAN]

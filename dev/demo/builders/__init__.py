@@ -1,0 +1,1 @@
+"""Turns the tables in `data` into model instances."""
