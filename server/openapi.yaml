@@ -161,6 +161,8 @@ paths:
   /auth/login:
     post:
       operationId: auth_login_create
+      description: An endpoint that takes no token. `client_limit` applies to each
+        IP address and path.
       tags:
       - auth
       requestBody:
@@ -187,6 +189,8 @@ paths:
   /auth/refresh:
     post:
       operationId: auth_refresh_create
+      description: An endpoint that takes no token. `client_limit` applies to each
+        IP address and path.
       tags:
       - auth
       requestBody:
@@ -204,6 +208,58 @@ paths:
               schema:
                 $ref: '#/components/schemas/Session'
           description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/reset-confirm:
+    post:
+      operationId: auth_reset_confirm_create
+      description: Sets the password with a reset or invitation code, and ends all
+        earlier sessions.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CodeConfirmationRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/reset-request:
+    post:
+      operationId: auth_reset_request_create
+      description: Mails a reset code. The response is the same for known and unknown
+        addresses.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordResetRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '204':
+          description: No response body
         default:
           description: Error
           content:
@@ -537,6 +593,78 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/GenerationResult'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me:
+    get:
+      operationId: me_retrieve
+      tags:
+      - me
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: me_partial_update
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedProfileRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me/password:
+    post:
+      operationId: me_password_create
+      description: Changes the password, ends all sessions of the caller and returns
+        a new one.
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordChangeRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
           description: ''
         default:
           description: Error
@@ -1087,6 +1215,25 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
   /organisation:
+    get:
+      operationId: organisation_retrieve
+      tags:
+      - organisation
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Organisation'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
     post:
       operationId: organisation_create
       tags:
@@ -1101,6 +1248,30 @@ paths:
       - jwtAuth: []
       responses:
         '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Organisation'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: organisation_partial_update
+      tags:
+      - organisation
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedOrganisationRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
           content:
             application/json:
               schema:
@@ -1944,6 +2115,159 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /users:
+    get:
+      operationId: users_list
+      parameters:
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - name: offset
+        required: false
+        in: query
+        description: The initial index from which to return the results.
+        schema:
+          type: integer
+      tags:
+      - users
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedUserList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /users/{id}:
+    get:
+      operationId: users_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - users
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: users_partial_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - users
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedUserRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /users/{id}/resend-invite:
+    post:
+      operationId: users_resend_invite_create
+      description: Revokes the invitation code and mails a new one.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - users
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /users/invite:
+    post:
+      operationId: users_invite_create
+      description: Creates a user and mails an invitation code. A repeated `id` answers
+        200.
+      tags:
+      - users
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InvitationRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
 components:
   schemas:
     Attachment:
@@ -2174,6 +2498,29 @@ components:
       - orgId
       - text
       - version
+    CodeConfirmationRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        password:
+          type: string
+          minLength: 1
+          maxLength: 256
+        code:
+          type: string
+          minLength: 1
+          maxLength: 64
+        displayName:
+          type: string
+          maxLength: 120
+      required:
+      - code
+      - email
+      - password
     CodeRequest:
       type: object
       properties:
@@ -2506,6 +2853,30 @@ components:
           type: integer
       required:
       - createdCount
+    InvitationRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        displayName:
+          type: string
+          maxLength: 120
+        role:
+          enum:
+          - admin
+          - planner
+          - technician
+          type: string
+          x-spec-enum-id: 437a463f341fdaa0
+      required:
+      - email
+      - role
     LabelsRequest:
       type: object
       properties:
@@ -2894,6 +3265,18 @@ components:
           default: false
       required:
       - hidden
+      - id
+    MenuEntryRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          minLength: 1
+          maxLength: 40
+        hidden:
+          type: boolean
+          default: false
+      required:
       - id
     ObjectChange:
       type: object
@@ -3435,6 +3818,29 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/SavedSelection'
+    PaginatedUserList:
+      type: object
+      required:
+      - count
+      - results
+      properties:
+        count:
+          type: integer
+          example: 123
+        next:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?offset=400&limit=100
+        previous:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?offset=200&limit=100
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/User'
     PaginatedWorkOrderList:
       type: object
       required:
@@ -3458,6 +3864,30 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/WorkOrder'
+    PasswordChangeRequest:
+      type: object
+      properties:
+        currentPassword:
+          type: string
+          minLength: 1
+          maxLength: 256
+        newPassword:
+          type: string
+          minLength: 1
+          maxLength: 256
+      required:
+      - currentPassword
+      - newPassword
+    PasswordResetRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+      required:
+      - email
     PatchedCodeRequest:
       type: object
       properties:
@@ -3612,6 +4042,20 @@ components:
           type: string
           format: date
           nullable: true
+    PatchedOrganisationRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        timeZone:
+          type: string
+          minLength: 1
+          maxLength: 64
     PatchedPrinterPresetRequest:
       type: object
       properties:
@@ -3625,6 +4069,18 @@ components:
         description:
           type: string
           maxLength: 4000
+    PatchedProfileRequest:
+      type: object
+      properties:
+        displayName:
+          type: string
+          minLength: 1
+          maxLength: 120
+        menuConfig:
+          type: array
+          items:
+            $ref: '#/components/schemas/MenuEntryRequest'
+          description: At most 50 entries. An empty list restores the defaults.
     PatchedRecipientGroupRequest:
       type: object
       properties:
@@ -3747,6 +4203,23 @@ components:
           - -lastEvent
           type: string
           x-spec-enum-id: 0a1394b952d851a2
+    PatchedUserRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+          minLength: 1
+          maxLength: 120
+        role:
+          enum:
+          - admin
+          - planner
+          - technician
+          type: string
+          x-spec-enum-id: 437a463f341fdaa0
     PatchedWorkOrderRequest:
       type: object
       properties:
@@ -4830,6 +5303,7 @@ components:
           x-spec-enum-id: 437a463f341fdaa0
         active:
           type: boolean
+          readOnly: true
         invitationPending:
           type: boolean
           readOnly: true
@@ -4837,6 +5311,7 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/MenuEntry'
+          readOnly: true
       required:
       - active
       - displayName

@@ -137,6 +137,14 @@ CELERY_BEAT_SCHEDULE = {
         "task": "wrenchline.generation.tasks.generate_all_orders",
         "schedule": crontab(minute=1),
     },
+    "send-pending-codes": {
+        "task": "wrenchline.accounts.tasks.send_pending_codes",
+        "schedule": crontab(),
+    },
+    "delete-expired-rate-counters": {
+        "task": "wrenchline.core.tasks.delete_expired_rate_counters",
+        "schedule": crontab(minute=20),
+    },
 }
 
 LOGGING = {

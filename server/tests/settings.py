@@ -7,7 +7,8 @@ os.environ.setdefault("SECRET_KEY", "test-only-secret-key-of-at-least-32-bytes")
 os.environ.setdefault("ALLOWED_HOSTS", "testserver")
 os.environ.setdefault("DATABASE_URL", "postgres:///wrenchline")
 os.environ.setdefault("DATABASE_POOL_SIZE", "24")
-os.environ.setdefault("REDIS_KEY_PREFIX", f"wrenchline-test-{os.getpid()}")
+# Never inherited, because the tests purge the queue under this prefix.
+os.environ["REDIS_KEY_PREFIX"] = f"wrenchline-test-{os.getpid()}"
 os.environ.setdefault("MEDIA_ROOT", os.path.join(tempfile.gettempdir(), "wrenchline-test-media"))
 
 from config.settings import *  # noqa: F403

@@ -1,11 +1,12 @@
 """Issues and verifies the access and refresh tokens of a session."""
 
-from typing import TypedDict
+from typing import Any, TypedDict
 
 from drf_spectacular.contrib.rest_framework_simplejwt import SimpleJWTScheme
 from rest_framework.exceptions import AuthenticationFailed
+from rest_framework.request import Request
 from rest_framework_simplejwt.authentication import JWTAuthentication
-from rest_framework_simplejwt.exceptions import InvalidToken, TokenError
+from rest_framework_simplejwt.exceptions import TokenError
 from rest_framework_simplejwt.tokens import RefreshToken, Token
 
 from wrenchline.accounts.models import User
@@ -46,10 +47,10 @@ def get_refresh_token_user(encoded_token: str) -> User:
 
 
 class SessionTokenAuthentication(JWTAuthentication):
-    def get_validated_token(self, raw_token: bytes) -> Token:
+    def authenticate(self, request: Request) -> tuple[Any, Token] | None:
         try:
-            return super().get_validated_token(raw_token)
-        except InvalidToken as error:
+            return super().authenticate(request)
+        except AuthenticationFailed as error:
             raise SessionEndedError from error
 
     # The base method is generic over user classes, and this project has one.

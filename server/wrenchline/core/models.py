@@ -69,3 +69,14 @@ class Tombstone(VersionedModel):
 
     def __str__(self) -> str:
         return f"{self.table} {self.id}"
+
+
+class RateCounter(models.Model):
+    """The attempts of one subject in the current window of a `RateLimit`."""
+
+    key = models.CharField(primary_key=True, max_length=64)
+    attempt_count = models.PositiveIntegerField()
+    expires_at = models.DateTimeField()
+
+    def __str__(self) -> str:
+        return f"{self.attempt_count} attempts until {self.expires_at}"

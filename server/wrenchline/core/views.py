@@ -1,19 +1,23 @@
-"""The base view that scopes records to the caller's organisation, and its write actions."""
+"""Base views: one for anonymous callers, one that scopes records to the caller's organisation."""
 
 from collections.abc import Mapping
 from contextlib import AbstractContextManager
+from datetime import timedelta
 from typing import Any
 
 from django.db.models import QuerySet
 from rest_framework import status, viewsets
+from rest_framework.permissions import AllowAny
 from rest_framework.request import Request
 from rest_framework.response import Response
+from rest_framework.views import APIView
 
 from wrenchline.core.fields import IdField
 from wrenchline.core.idempotency import find_replayed_record
 from wrenchline.core.models import RecordT
 from wrenchline.core.permissions import get_organisation, get_user
 from wrenchline.core.roles import Role
+from wrenchline.core.throttling import RateLimit
 from wrenchline.core.transactions import WriteTransaction, begin_write
 
 
@@ -21,6 +25,22 @@ def begin_request_write(request: Request) -> AbstractContextManager[WriteTransac
     """Begin a write for the caller, on the device that the optional `X-Device-Id` header names."""
     device_id = IdField(allow_null=True).run_validation(request.headers.get("X-Device-Id"))
     return begin_write(get_organisation(request), get_user(request).id, device_id)
+
+
+class AnonymousView(APIView):
+    """An endpoint that takes no token. `client_limit` applies to each IP address and path."""
+
+    authentication_classes = []
+    permission_classes = [AllowAny]
+    # Generous, because all phones of a plant share one IP address.
+    client_limit = RateLimit("anonymous", max_count=600, window=timedelta(minutes=1))
+
+    def check_throttles(self, request: Request) -> None:
+        self.client_limit.count_attempt(f"{request.path} {request.META.get('REMOTE_ADDR')}")
+
+    def get_authenticate_header(self, request: Request) -> str:
+        """Without this header DRF turns a 401 into a 403."""
+        return "Bearer"
 
 
 class RecordViewSet(viewsets.ReadOnlyModelViewSet[RecordT]):

@@ -13,37 +13,27 @@ def echo_value(value):
     return value
 
 
-@pytest.fixture
-def queue():
-    """The default queue under this test process's key prefix."""
-    with celery_app.connection_for_read() as connection:
-        bound_queue = celery_app.amqp.default_queue(connection)
-        bound_queue.purge()
-        yield bound_queue
-        bound_queue.purge()
-
-
-def test_task_reaches_the_broker_with_its_arguments(queue):
+def test_task_reaches_the_broker_with_its_arguments(task_queue):
     publish_task(echo_value, "M1")
 
-    args, _, _ = queue.get(no_ack=True).payload
+    args, _, _ = task_queue.get(no_ack=True).payload
     assert args == ["M1"]
 
 
-def test_task_is_published_only_after_commit(queue):
+def test_task_is_published_only_after_commit(task_queue):
     with transaction.atomic():
         publish_task(echo_value, "M1")
-        assert queue.get(no_ack=True) is None
+        assert task_queue.get(no_ack=True) is None
 
-    assert queue.get(no_ack=True) is not None
+    assert task_queue.get(no_ack=True) is not None
 
 
-def test_task_is_not_published_after_rollback(queue):
+def test_task_is_not_published_after_rollback(task_queue):
     with transaction.atomic():
         publish_task(echo_value, "M1")
         transaction.set_rollback(True)
 
-    assert queue.get(no_ack=True) is None
+    assert task_queue.get(no_ack=True) is None
 
 
 def test_redis_outage_is_logged_and_not_raised(redis_outage, caplog):
@@ -52,7 +42,7 @@ def test_redis_outage_is_logged_and_not_raised(redis_outage, caplog):
     assert "Could not publish task" in caplog.text
 
 
-def test_worker_connection_has_no_socket_timeout(queue):
+def test_worker_connection_has_no_socket_timeout(task_queue):
     publish_task(echo_value, "M1")
 
     assert "socket_timeout" not in celery_app.connection_for_read().transport_options

@@ -5,7 +5,7 @@ from typing import Any
 from django.core.exceptions import ValidationError
 from django.core.management.base import BaseCommand, CommandError, CommandParser
 
-from wrenchline.accounts.services import create_admin
+from wrenchline.accounts.services.users import create_admin, derive_display_name
 
 
 class Command(BaseCommand):
@@ -22,7 +22,7 @@ class Command(BaseCommand):
         try:
             admin = create_admin(
                 email=options["email"],
-                display_name=options["name"] or options["email"].partition("@")[0],
+                display_name=options["name"] or derive_display_name(options["email"]),
                 password=os.environ.get("ADMIN_PASSWORD") or getpass(),
             )
         except ValidationError as error:
