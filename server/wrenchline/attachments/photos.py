@@ -3,7 +3,7 @@
 from io import BytesIO
 from typing import NamedTuple
 
-from PIL import Image, ImageOps, UnidentifiedImageError
+from PIL import ExifTags, Image, ImageOps, UnidentifiedImageError
 from rest_framework.exceptions import ValidationError
 
 ACCEPTED_FORMATS = ["JPEG", "PNG", "WEBP"]
@@ -11,6 +11,7 @@ MAX_MEGAPIXELS = 52
 MAX_PHOTO_SIZE = (4096, 4096)
 MAX_THUMBNAIL_SIZE = (480, 480)
 JPEG_QUALITY = 85
+UPRIGHT_ORIENTATION = 1
 
 
 class Photo(NamedTuple):
@@ -39,11 +40,29 @@ def convert_photo(content: bytes) -> Photo:
 
 def _decode_image(content: bytes) -> Image.Image:
     """Return an upright RGB image whose only metadata is its colour profile."""
-    source = Image.open(BytesIO(content), formats=ACCEPTED_FORMATS)
+    source: Image.Image = Image.open(BytesIO(content), formats=ACCEPTED_FORMATS)
     if source.width * source.height > MAX_MEGAPIXELS * 1_000_000:
         raise Image.DecompressionBombError(f"size {source.size} exceeds MAX_MEGAPIXELS")
+    if source.mode == "I;16":
+        # A plain conversion clips 16-bit values at 255 instead of scaling them.
+        source = source.point(lambda value: value / 256).convert("L")
     source.thumbnail(MAX_PHOTO_SIZE)
-    ImageOps.exif_transpose(source, in_place=True)
+    image = _copy_to_rgb(source)
+    # `exif_transpose` re-encodes every EXIF tag and fails on a corrupt one, so it gets only this.
+    image.getexif()[ExifTags.Base.Orientation] = _read_orientation(source)
+    ImageOps.exif_transpose(image, in_place=True)
+    return image
+
+
+def _read_orientation(source: Image.Image) -> int:
+    try:
+        return int(source.getexif()[ExifTags.Base.Orientation])
+    except Exception:
+        # Missing or corrupt EXIF data raises many error types, and the pixels are still usable.
+        return UPRIGHT_ORIENTATION
+
+
+def _copy_to_rgb(source: Image.Image) -> Image.Image:
     # JPEG has no alpha channel, so transparent pixels become white.
     image = Image.new("RGB", source.size, "white")
     image.paste(source, mask=source.convert("RGBA") if source.has_transparency_data else None)
