@@ -838,6 +838,147 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /objects/{id}/affected-work:
+    get:
+      operationId: objects_affected_work_retrieve
+      description: Returns the orders and events that used the instrument since it
+        last passed.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          default: ''
+        description: The `nextCursor` of the previous page.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 500
+          minimum: 1
+          default: 50
+      tags:
+      - objects
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AffectedWorkPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /objects/{id}/affected-work/export:
+    get:
+      operationId: objects_affected_work_export_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - objects
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /objects/{id}/history:
+    get:
+      operationId: objects_history_retrieve
+      description: Returns the object's orders, events and logged changes, newest
+        first.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          default: ''
+        description: The `nextCursor` of the previous page.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 500
+          minimum: 1
+          default: 50
+      tags:
+      - objects
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HistoryPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /objects/{id}/measurements:
+    get:
+      operationId: objects_measurements_retrieve
+      description: Returns one series for each measurement name and unit, without
+        voided events.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - objects
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MeasurementSeriesList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /objects/labels:
     post:
       operationId: objects_labels_create
@@ -2270,6 +2411,30 @@ paths:
                 $ref: '#/components/schemas/Error'
 components:
   schemas:
+    AffectedWorkPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/HistoryEntry'
+        nextCursor:
+          type: string
+          nullable: true
+          description: Null on the last page.
+        since:
+          type: string
+          format: date-time
+          nullable: true
+          description: The last good calibration. If null, every use is listed.
+        count:
+          type: integer
+          description: The number of entries on all pages.
+      required:
+      - count
+      - nextCursor
+      - results
+      - since
     Attachment:
       type: object
       properties:
@@ -2853,6 +3018,63 @@ components:
           type: integer
       required:
       - createdCount
+    HistoryEntry:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - order
+          - event
+          - change
+          type: string
+          x-spec-enum-id: fa7bc779b53779ec
+        at:
+          type: string
+          format: date-time
+        order:
+          allOf:
+          - $ref: '#/components/schemas/WorkOrder'
+          nullable: true
+        event:
+          allOf:
+          - $ref: '#/components/schemas/Event'
+          nullable: true
+        change:
+          allOf:
+          - $ref: '#/components/schemas/ObjectChange'
+          nullable: true
+        resources:
+          type: array
+          items:
+            $ref: '#/components/schemas/Resource'
+        attachmentCount:
+          type: integer
+      required:
+      - at
+      - attachmentCount
+      - change
+      - event
+      - id
+      - order
+      - resources
+      - type
+    HistoryPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/HistoryEntry'
+        nextCursor:
+          type: string
+          nullable: true
+          description: Null on the last page.
+      required:
+      - nextCursor
+      - results
     InvitationRequest:
       type: object
       properties:
@@ -3254,6 +3476,75 @@ components:
       - objectId
       - startDate
       - title
+    MeasurementReading:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: The id of the resource.
+        parentType:
+          enum:
+          - event
+          - work_order
+          type: string
+          x-spec-enum-id: d03fa265d993a069
+        parentId:
+          type: string
+          format: uuid
+        recordedAt:
+          type: string
+          format: date-time
+        measuredValue:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,6})?$
+        lowerLimit:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,6})?$
+          nullable: true
+        upperLimit:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,6})?$
+          nullable: true
+        outOfLimit:
+          type: boolean
+      required:
+      - id
+      - lowerLimit
+      - measuredValue
+      - outOfLimit
+      - parentId
+      - parentType
+      - recordedAt
+      - upperLimit
+    MeasurementSeries:
+      type: object
+      properties:
+        measurementName:
+          type: string
+        unit:
+          type: string
+        readings:
+          type: array
+          items:
+            $ref: '#/components/schemas/MeasurementReading'
+          description: The latest 2000 readings, oldest first.
+      required:
+      - measurementName
+      - readings
+      - unit
+    MeasurementSeriesList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/MeasurementSeries'
+      required:
+      - results
     MenuEntry:
       type: object
       properties:

@@ -113,6 +113,17 @@ class OrderFactory(RecordFactory):
     due_date = date(2027, 3, 1)
 
 
+class ObjectChangeFactory(RecordFactory):
+    class Meta:
+        model = "objects.ObjectChange"
+
+    object = build_related(ObjectFactory)
+    kind = "status"
+    old_value = "Active"
+    new_value = "Out of service"
+    changed_at = factory.LazyFunction(lambda: datetime.now(UTC))
+
+
 class EventFactory(RecordFactory):
     class Meta:
         model = "events.Event"

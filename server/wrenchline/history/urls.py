@@ -1,3 +1,7 @@
-from django.urls import URLPattern
+from wrenchline.core.routers import RecordRouter
+from wrenchline.history.views import ObjectHistoryViewSet
 
-urlpatterns: list[URLPattern] = []
+router = RecordRouter()
+router.register("objects", ObjectHistoryViewSet, basename="object-history")
+
+urlpatterns = router.urls

@@ -1,3 +1,5 @@
+from typing import cast
+
 from django.core.validators import MaxValueValidator, MinValueValidator
 from django.db import models
 from django.db.models.functions import Coalesce
@@ -130,3 +132,7 @@ class Resource(VersionedModel):
 
     def __str__(self) -> str:
         return f"{self.kind} {self.id}"
+
+    def get_parent(self) -> Event | WorkOrder:
+        # `resource_has_one_parent` guarantees that exactly one of them is set.
+        return cast("Event | WorkOrder", self.event or self.work_order)

@@ -14,7 +14,8 @@ from wrenchline.accounts.models import User
 from wrenchline.accounts.serializers import OrganisationSerializer
 from wrenchline.core.models import OrganisationCounter, Tombstone
 from wrenchline.sync.cursor import MAX_ID, MIN_ID, Cursor
-from wrenchline.sync.tables import HISTORY_WINDOW, TABLES, ReplicatedTable, Row
+from wrenchline.sync.rows import Row, read_rows
+from wrenchline.sync.tables import HISTORY_WINDOW, TABLES, ReplicatedTable
 
 
 def pull_changes(user: User, cursor: Cursor | None, page_size: int) -> dict[str, Any]:
@@ -110,7 +111,5 @@ def _find_page_end(querysets: list[QuerySet[Any]], page_size: int) -> tuple[int,
 
 
 def _read_rows(table: ReplicatedTable, queryset: QuerySet[Any], user: User) -> list[Row]:
-    field_names = list(table.columns_by_field)
-    values = queryset.values_list(*table.columns_by_field.values())
-    rows = [dict(zip(field_names, row, strict=True)) for row in values]
+    rows = read_rows(table.serializer_class, queryset)
     return [table.redact_row(row, user) for row in rows] if table.redact_row else rows

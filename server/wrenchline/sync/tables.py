@@ -3,7 +3,6 @@
 from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import datetime, timedelta
-from functools import cached_property
 from typing import Any
 
 from django.db.models import Q
@@ -23,10 +22,9 @@ from wrenchline.plans.serializers import MaintenancePlanSerializer
 from wrenchline.presets.serializers import PrinterPresetSerializer, RecipientGroupSerializer
 from wrenchline.resources.serializers import ResourceSerializer
 from wrenchline.selections.serializers import SavedSelectionSerializer
+from wrenchline.sync.rows import Row
 
 HISTORY_WINDOW = timedelta(days=90)
-
-Row = dict[str, Any]
 
 
 @dataclass(frozen=True)
@@ -43,11 +41,6 @@ class ReplicatedTable:
     def model(self) -> type[VersionedModel]:
         model: type[VersionedModel] = self.serializer_class.Meta.model
         return model
-
-    @cached_property
-    def columns_by_field(self) -> dict[str, str]:
-        fields = self.serializer_class().fields
-        return {name: str(field.source) for name, field in fields.items() if not field.write_only}
 
 
 def match_recent_orders(start: datetime, prefix: str = "") -> Q:

@@ -1,0 +1,37 @@
+"""The work that a failed calibration of an instrument calls into question."""
+
+from datetime import UTC, datetime, time
+from zoneinfo import ZoneInfo
+
+from django.db.models import QuerySet
+
+from wrenchline.events.models import Event
+from wrenchline.history.entries import EntrySources, EntryType
+from wrenchline.objects.models import MaintenanceObject
+from wrenchline.orders.models import WorkOrder
+from wrenchline.resources.calibration import list_calibrations
+from wrenchline.resources.models import Resource
+
+
+def find_last_good_calibration(instrument: MaintenanceObject) -> datetime | None:
+    """Return when `instrument` last passed, else the start of its certificate's day, else None."""
+    for calibration in list_calibrations(instrument):
+        if calibration.has_passed:
+            return calibration.calibrated_at
+    plan = instrument.plans.filter(is_calibration=True).first()
+    if plan is None or plan.certificate_date is None:
+        return None
+    time_zone = ZoneInfo(instrument.organisation.time_zone)
+    return datetime.combine(plan.certificate_date, time.min, time_zone).astimezone(UTC)
+
+
+def select_uses(instrument: MaintenanceObject, since: datetime | None) -> QuerySet[Resource]:
+    uses = instrument.tool_uses.all()
+    return uses if since is None else uses.filter(recorded_at__gte=since)
+
+
+def select_affected_work(uses: QuerySet[Resource]) -> EntrySources:
+    return {
+        EntryType.ORDER: WorkOrder.objects.filter(id__in=uses.values("work_order")),
+        EntryType.EVENT: Event.objects.filter(id__in=uses.values("event")),
+    }
