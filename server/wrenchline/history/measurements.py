@@ -18,7 +18,9 @@ def list_measurement_series(record: MaintenanceObject) -> list[dict[str, Any]]:
     event_ids = record.events.filter(voided_at=None).values("id")
     parent_ids = record.orders.values("id").union(event_ids, all=True)
     recency_rank = Window(
-        RowNumber(), partition_by=["measurement_name", "unit"], order_by=F("recorded_at").desc()
+        RowNumber(),
+        partition_by=[F("measurement_name"), F("unit")],
+        order_by=F("recorded_at").desc(),
     )
     readings = (
         Resource.objects.filter(organisation=record.organisation_id, parent_id__in=parent_ids)
