@@ -1911,6 +1911,115 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /reports/catalogue:
+    get:
+      operationId: reports_catalogue_retrieve
+      description: Returns every key that a report definition can use, and the starter
+        reports.
+      tags:
+      - reports
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReportCatalogue'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /reports/export:
+    post:
+      operationId: reports_export_create
+      description: Returns a whole report as a file, or refuses one beyond the catalogue's
+        `limits`.
+      parameters:
+      - in: query
+        name: format
+        schema:
+          enum:
+          - xlsx
+          - pdf
+          type: string
+          x-spec-enum-id: 157e63f8e8a0a55f
+          minLength: 1
+        required: true
+      tags:
+      - reports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReportDefinitionRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                type: string
+                format: binary
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /reports/run:
+    post:
+      operationId: reports_run_create
+      description: Returns one page of a report, with the totals and the chart of
+        all pages.
+      parameters:
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 500
+          minimum: 1
+          default: 50
+      - in: query
+        name: offset
+        schema:
+          type: integer
+          maximum: 100000000
+          minimum: 0
+          default: 0
+      tags:
+      - reports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReportDefinitionRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReportResult'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /resources:
     get:
       operationId: resources_list
@@ -2250,6 +2359,144 @@ paths:
               schema:
                 $ref: '#/components/schemas/ChangePage'
           description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /templates:
+    get:
+      operationId: templates_list
+      parameters:
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - name: offset
+        required: false
+        in: query
+        description: The initial index from which to return the results.
+        schema:
+          type: integer
+      tags:
+      - templates
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedReportTemplateList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: templates_create
+      tags:
+      - templates
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReportTemplateRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReportTemplate'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /templates/{id}:
+    get:
+      operationId: templates_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - templates
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReportTemplate'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: templates_partial_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - templates
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedReportTemplateRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReportTemplate'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: templates_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - templates
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
         default:
           description: Error
           content:
@@ -2614,6 +2861,10 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Attachment'
+        templates:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReportTemplate'
       required:
       - attachments
       - changes
@@ -2626,6 +2877,7 @@ components:
       - recipients
       - resources
       - selections
+      - templates
       - users
     Code:
       type: object
@@ -4063,6 +4315,29 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/RecipientGroup'
+    PaginatedReportTemplateList:
+      type: object
+      required:
+      - count
+      - results
+      properties:
+        count:
+          type: integer
+          example: 123
+        next:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?offset=400&limit=100
+        previous:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?offset=200&limit=100
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReportTemplate'
     PaginatedResourceList:
       type: object
       required:
@@ -4391,6 +4666,72 @@ components:
             maxLength: 254
           maxItems: 50
           minItems: 1
+    PatchedReportTemplateRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        source:
+          enum:
+          - objects
+          - orders
+          - events
+          - resources
+          type: string
+          x-spec-enum-id: 7e204df31ae89a31
+        columns:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 64
+          description: Column keys in display order. `groupBy` shows only those with
+            an `aggregate`.
+          maxItems: 100
+        filter:
+          type: object
+          additionalProperties:
+            oneOf:
+            - type: boolean
+            - type: string
+            - type: array
+              items:
+                type: string
+          description: Values by filter key.
+        groupBy:
+          type: string
+          nullable: true
+          minLength: 1
+          description: One of the source's `groupings`.
+          maxLength: 64
+        sort:
+          allOf:
+          - $ref: '#/components/schemas/ReportSortRequest'
+          nullable: true
+        dateRange:
+          allOf:
+          - $ref: '#/components/schemas/ReportDateRangeRequest'
+          nullable: true
+        chart:
+          enum:
+          - none
+          - bar
+          - line
+          type: string
+          x-spec-enum-id: 261c769c2d01a74e
+          description: Drawn only with `groupBy`.
+        chartColumn:
+          type: string
+          nullable: true
+          minLength: 1
+          description: One of `columns` that has an `aggregate`. Null charts the record
+            count.
+          maxLength: 64
     PatchedResourceRequest:
       type: object
       properties:
@@ -4783,6 +5124,789 @@ components:
           minLength: 1
       required:
       - refresh
+    ReportAggregate:
+      type: object
+      properties:
+        label:
+          type: string
+        type:
+          enum:
+          - text
+          - choice
+          - boolean
+          - order_number
+          - integer
+          - decimal
+          - percent
+          - minutes
+          - date
+          - datetime
+          - month
+          type: string
+          x-spec-enum-id: 0a9ff83ee5f5b553
+      required:
+      - label
+      - type
+    ReportCatalogue:
+      type: object
+      properties:
+        sources:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReportSource'
+        relativeRanges:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReportRelativeRange'
+        starters:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReportStarter'
+        limits:
+          $ref: '#/components/schemas/ReportLimits'
+      required:
+      - limits
+      - relativeRanges
+      - sources
+      - starters
+    ReportChart:
+      type: object
+      description: Independent of `sort`, `limit` and `offset`.
+      properties:
+        title:
+          type: string
+        totalLabel:
+          type: string
+        isTimeSeries:
+          type: boolean
+        points:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReportChartPoint'
+          description: Every period in date order, or the largest categories.
+        omittedCount:
+          type: integer
+          description: The number of categories without a point.
+        ticks:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReportChartTick'
+          description: The value axis, from 0 to its end.
+      required:
+      - isTimeSeries
+      - omittedCount
+      - points
+      - ticks
+      - title
+      - totalLabel
+    ReportChartPoint:
+      type: object
+      properties:
+        label:
+          type: string
+          description: Such as "Jan 2027" or "CMP-01 · Compressor".
+        shortLabel:
+          type: string
+          description: Such as "Jan" or "CMP-01".
+        value:
+          type: number
+          format: double
+          nullable: true
+          description: Null for an average of no records.
+        valueLabel:
+          type: string
+      required:
+      - label
+      - shortLabel
+      - value
+      - valueLabel
+    ReportChartTick:
+      type: object
+      properties:
+        value:
+          type: number
+          format: double
+        label:
+          type: string
+      required:
+      - label
+      - value
+    ReportChoice:
+      type: object
+      properties:
+        value:
+          type: string
+        label:
+          type: string
+      required:
+      - label
+      - value
+    ReportColumn:
+      type: object
+      properties:
+        key:
+          type: string
+        label:
+          type: string
+        type:
+          enum:
+          - text
+          - choice
+          - boolean
+          - order_number
+          - integer
+          - decimal
+          - percent
+          - minutes
+          - date
+          - datetime
+          - month
+          type: string
+          x-spec-enum-id: 0a9ff83ee5f5b553
+          description: '`decimal` travels as a string, `percent` as a number from
+            0 to 1, `month` as the date of its first day, and `choice` as a `value`
+            of the column''s `choices`. Any value can be null.'
+        choices:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReportChoice'
+        isSortable:
+          type: boolean
+        aggregate:
+          allOf:
+          - $ref: '#/components/schemas/ReportAggregate'
+          nullable: true
+          description: What the column becomes in `totals` and in a grouped report.
+      required:
+      - aggregate
+      - choices
+      - isSortable
+      - key
+      - label
+      - type
+    ReportDateRange:
+      type: object
+      description: Either `relative`, or inclusive local dates of which one or both
+        may be null.
+      properties:
+        field:
+          type: string
+          nullable: true
+          description: One of the source's `dateFields`, by default the first. Periods
+            are grouped by it too.
+          maxLength: 64
+        relative:
+          enum:
+          - last_7_days
+          - last_30_days
+          - last_90_days
+          - last_6_months
+          - last_12_months
+          - this_week
+          - last_week
+          - this_month
+          - last_month
+          - this_year
+          - last_year
+          - next_7_days
+          - next_30_days
+          - null
+          type: string
+          x-spec-enum-id: 179cc949a705f4b8
+          nullable: true
+        startDate:
+          type: string
+          format: date
+          nullable: true
+        endDate:
+          type: string
+          format: date
+          nullable: true
+      required:
+      - endDate
+      - field
+      - relative
+      - startDate
+    ReportDateRangeRequest:
+      type: object
+      description: Either `relative`, or inclusive local dates of which one or both
+        may be null.
+      properties:
+        field:
+          type: string
+          nullable: true
+          minLength: 1
+          description: One of the source's `dateFields`, by default the first. Periods
+            are grouped by it too.
+          maxLength: 64
+        relative:
+          enum:
+          - last_7_days
+          - last_30_days
+          - last_90_days
+          - last_6_months
+          - last_12_months
+          - this_week
+          - last_week
+          - this_month
+          - last_month
+          - this_year
+          - last_year
+          - next_7_days
+          - next_30_days
+          - null
+          type: string
+          x-spec-enum-id: 179cc949a705f4b8
+          nullable: true
+        startDate:
+          type: string
+          format: date
+          nullable: true
+        endDate:
+          type: string
+          format: date
+          nullable: true
+    ReportDefinition:
+      type: object
+      properties:
+        source:
+          enum:
+          - objects
+          - orders
+          - events
+          - resources
+          type: string
+          x-spec-enum-id: 7e204df31ae89a31
+        columns:
+          type: array
+          items:
+            type: string
+            maxLength: 64
+          description: Column keys in display order. `groupBy` shows only those with
+            an `aggregate`.
+          maxItems: 100
+        filter:
+          type: object
+          additionalProperties:
+            oneOf:
+            - type: boolean
+            - type: string
+            - type: array
+              items:
+                type: string
+          description: Values by filter key.
+        groupBy:
+          type: string
+          nullable: true
+          description: One of the source's `groupings`.
+          maxLength: 64
+        sort:
+          allOf:
+          - $ref: '#/components/schemas/ReportSort'
+          nullable: true
+        dateRange:
+          allOf:
+          - $ref: '#/components/schemas/ReportDateRange'
+          nullable: true
+        chart:
+          enum:
+          - none
+          - bar
+          - line
+          type: string
+          x-spec-enum-id: 261c769c2d01a74e
+          description: Drawn only with `groupBy`.
+        chartColumn:
+          type: string
+          nullable: true
+          description: One of `columns` that has an `aggregate`. Null charts the record
+            count.
+          maxLength: 64
+        name:
+          type: string
+          description: The title and file name. Derived from `source` and `groupBy`
+            if blank.
+          maxLength: 120
+      required:
+      - chart
+      - chartColumn
+      - columns
+      - dateRange
+      - filter
+      - groupBy
+      - name
+      - sort
+      - source
+    ReportDefinitionRequest:
+      type: object
+      properties:
+        source:
+          enum:
+          - objects
+          - orders
+          - events
+          - resources
+          type: string
+          x-spec-enum-id: 7e204df31ae89a31
+        columns:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 64
+          description: Column keys in display order. `groupBy` shows only those with
+            an `aggregate`.
+          maxItems: 100
+        filter:
+          type: object
+          additionalProperties:
+            oneOf:
+            - type: boolean
+            - type: string
+            - type: array
+              items:
+                type: string
+          description: Values by filter key.
+        groupBy:
+          type: string
+          nullable: true
+          minLength: 1
+          description: One of the source's `groupings`.
+          maxLength: 64
+        sort:
+          allOf:
+          - $ref: '#/components/schemas/ReportSortRequest'
+          nullable: true
+        dateRange:
+          allOf:
+          - $ref: '#/components/schemas/ReportDateRangeRequest'
+          nullable: true
+        chart:
+          enum:
+          - none
+          - bar
+          - line
+          type: string
+          x-spec-enum-id: 261c769c2d01a74e
+          description: Drawn only with `groupBy`.
+        chartColumn:
+          type: string
+          nullable: true
+          minLength: 1
+          description: One of `columns` that has an `aggregate`. Null charts the record
+            count.
+          maxLength: 64
+        name:
+          type: string
+          description: The title and file name. Derived from `source` and `groupBy`
+            if blank.
+          maxLength: 120
+      required:
+      - columns
+      - source
+    ReportEntry:
+      type: object
+      properties:
+        key:
+          type: string
+        label:
+          type: string
+      required:
+      - key
+      - label
+    ReportFilter:
+      type: object
+      properties:
+        key:
+          type: string
+        label:
+          type: string
+        input:
+          enum:
+          - choices
+          - boolean
+          - switch
+          - text
+          - location
+          - objects
+          - users
+          - codes
+          type: string
+          x-spec-enum-id: a8d8d8598fdc158a
+          description: '`choices` takes a list of values from `choices`; `objects`,
+            `users` and `codes` a list of ids; `location` one object id, and matches
+            its subtree; `text` a string; `boolean` true or false, and matches both
+            when absent; `switch` true, and is off when absent.'
+        choices:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReportChoice'
+        codeList:
+          enum:
+          - cause
+          - fault
+          - feedback
+          - null
+          type: string
+          x-spec-enum-id: 3c287993ebeeff17
+          nullable: true
+      required:
+      - choices
+      - codeList
+      - input
+      - key
+      - label
+    ReportGrouping:
+      type: object
+      properties:
+        key:
+          type: string
+        label:
+          type: string
+        isPeriod:
+          type: boolean
+      required:
+      - isPeriod
+      - key
+      - label
+    ReportLimits:
+      type: object
+      properties:
+        xlsxRowCount:
+          type: integer
+        pdfRowCount:
+          type: integer
+        pdfColumnCount:
+          type: integer
+      required:
+      - pdfColumnCount
+      - pdfRowCount
+      - xlsxRowCount
+    ReportRelativeRange:
+      type: object
+      properties:
+        value:
+          enum:
+          - last_7_days
+          - last_30_days
+          - last_90_days
+          - last_6_months
+          - last_12_months
+          - this_week
+          - last_week
+          - this_month
+          - last_month
+          - this_year
+          - last_year
+          - next_7_days
+          - next_30_days
+          type: string
+          x-spec-enum-id: 179cc949a705f4b8
+        label:
+          type: string
+      required:
+      - label
+      - value
+    ReportResult:
+      type: object
+      properties:
+        title:
+          type: string
+        dateRangeLabel:
+          type: string
+        filterLabels:
+          type: object
+          additionalProperties:
+            type: string
+          description: 'By filter key, text such as "Status: Done".'
+        columns:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReportColumn'
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReportRow'
+          description: Values by column key.
+        rowCount:
+          type: integer
+          description: The number of rows on all pages.
+        totals:
+          allOf:
+          - $ref: '#/components/schemas/ReportRow'
+          description: '`count`, the number of records, and the `aggregate` of each
+            column that has one, over all pages. The total of quantities in different
+            units is null.'
+        chart:
+          allOf:
+          - $ref: '#/components/schemas/ReportChart'
+          nullable: true
+          description: Null without `groupBy`.
+      required:
+      - chart
+      - columns
+      - dateRangeLabel
+      - filterLabels
+      - rowCount
+      - rows
+      - title
+      - totals
+    ReportRow:
+      type: object
+      additionalProperties:
+        oneOf:
+        - type: string
+          nullable: true
+        - type: number
+        - type: boolean
+    ReportSort:
+      type: object
+      properties:
+        column:
+          type: string
+          description: A sortable column of the source. With `groupBy`, a column of
+            the result.
+          maxLength: 64
+        direction:
+          enum:
+          - asc
+          - desc
+          type: string
+          x-spec-enum-id: 3d1f7390c388c856
+          default: asc
+      required:
+      - column
+      - direction
+    ReportSortRequest:
+      type: object
+      properties:
+        column:
+          type: string
+          minLength: 1
+          description: A sortable column of the source. With `groupBy`, a column of
+            the result.
+          maxLength: 64
+        direction:
+          enum:
+          - asc
+          - desc
+          type: string
+          x-spec-enum-id: 3d1f7390c388c856
+          default: asc
+      required:
+      - column
+    ReportSource:
+      type: object
+      properties:
+        key:
+          enum:
+          - objects
+          - orders
+          - events
+          - resources
+          type: string
+          x-spec-enum-id: 7e204df31ae89a31
+        label:
+          type: string
+        columns:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReportColumn'
+        defaultColumns:
+          type: array
+          items:
+            type: string
+        countColumn:
+          allOf:
+          - $ref: '#/components/schemas/ReportColumn'
+          description: Added to every grouped report.
+        filters:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReportFilter'
+        groupings:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReportGrouping'
+        dateFields:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReportEntry'
+          description: The first is the default.
+      required:
+      - columns
+      - countColumn
+      - dateFields
+      - defaultColumns
+      - filters
+      - groupings
+      - key
+      - label
+    ReportStarter:
+      type: object
+      properties:
+        key:
+          type: string
+        description:
+          type: string
+        definition:
+          $ref: '#/components/schemas/ReportDefinition'
+      required:
+      - definition
+      - description
+      - key
+    ReportTemplate:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        version:
+          type: integer
+          readOnly: true
+        orgId:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          maxLength: 120
+        source:
+          enum:
+          - objects
+          - orders
+          - events
+          - resources
+          type: string
+          x-spec-enum-id: 7e204df31ae89a31
+        columns:
+          type: array
+          items:
+            type: string
+            maxLength: 64
+          description: Column keys in display order. `groupBy` shows only those with
+            an `aggregate`.
+          maxItems: 100
+        filter:
+          type: object
+          additionalProperties:
+            oneOf:
+            - type: boolean
+            - type: string
+            - type: array
+              items:
+                type: string
+          description: Values by filter key.
+        groupBy:
+          type: string
+          nullable: true
+          description: One of the source's `groupings`.
+          maxLength: 64
+        sort:
+          allOf:
+          - $ref: '#/components/schemas/ReportSort'
+          nullable: true
+        dateRange:
+          allOf:
+          - $ref: '#/components/schemas/ReportDateRange'
+          nullable: true
+        chart:
+          enum:
+          - none
+          - bar
+          - line
+          type: string
+          x-spec-enum-id: 261c769c2d01a74e
+          description: Drawn only with `groupBy`.
+        chartColumn:
+          type: string
+          nullable: true
+          description: One of `columns` that has an `aggregate`. Null charts the record
+            count.
+          maxLength: 64
+      required:
+      - chart
+      - chartColumn
+      - columns
+      - dateRange
+      - filter
+      - groupBy
+      - id
+      - name
+      - orgId
+      - sort
+      - source
+      - version
+    ReportTemplateRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        source:
+          enum:
+          - objects
+          - orders
+          - events
+          - resources
+          type: string
+          x-spec-enum-id: 7e204df31ae89a31
+        columns:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 64
+          description: Column keys in display order. `groupBy` shows only those with
+            an `aggregate`.
+          maxItems: 100
+        filter:
+          type: object
+          additionalProperties:
+            oneOf:
+            - type: boolean
+            - type: string
+            - type: array
+              items:
+                type: string
+          description: Values by filter key.
+        groupBy:
+          type: string
+          nullable: true
+          minLength: 1
+          description: One of the source's `groupings`.
+          maxLength: 64
+        sort:
+          allOf:
+          - $ref: '#/components/schemas/ReportSortRequest'
+          nullable: true
+        dateRange:
+          allOf:
+          - $ref: '#/components/schemas/ReportDateRangeRequest'
+          nullable: true
+        chart:
+          enum:
+          - none
+          - bar
+          - line
+          type: string
+          x-spec-enum-id: 261c769c2d01a74e
+          description: Drawn only with `groupBy`.
+        chartColumn:
+          type: string
+          nullable: true
+          minLength: 1
+          description: One of `columns` that has an `aggregate`. Null charts the record
+            count.
+          maxLength: 64
+      required:
+      - columns
+      - name
+      - source
     Resource:
       type: object
       properties:
@@ -5546,8 +6670,9 @@ components:
           - events
           - resources
           - attachments
+          - templates
           type: string
-          x-spec-enum-id: f6dd38b92185067a
+          x-spec-enum-id: 94340f1df041ed34
         id:
           type: string
           format: uuid

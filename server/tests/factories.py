@@ -90,6 +90,15 @@ class SelectionFactory(RecordFactory):
     }
 
 
+class TemplateFactory(RecordFactory):
+    class Meta:
+        model = "reports.ReportTemplate"
+
+    name = "Open orders"
+    source = "orders"
+    columns = factory.List(["number", "title"])
+
+
 class PlanFactory(RecordFactory):
     class Meta:
         model = "plans.MaintenancePlan"

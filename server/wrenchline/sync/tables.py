@@ -12,7 +12,7 @@ from wrenchline.accounts.serializers import UserSerializer, redact_user
 from wrenchline.attachments.serializers import AttachmentSerializer
 from wrenchline.codes.serializers import CodeSerializer
 from wrenchline.core.models import VersionedModel
-from wrenchline.core.roles import ALL_ROLES, Role
+from wrenchline.core.roles import ALL_ROLES, PLANNING_ROLES, Role
 from wrenchline.core.serializers import RecordSerializer
 from wrenchline.events.serializers import EventSerializer
 from wrenchline.objects.serializers import MaintenanceObjectSerializer, ObjectChangeSerializer
@@ -20,6 +20,7 @@ from wrenchline.orders.models import UNFINISHED_STATUSES
 from wrenchline.orders.serializers import WorkOrderSerializer
 from wrenchline.plans.serializers import MaintenancePlanSerializer
 from wrenchline.presets.serializers import PrinterPresetSerializer, RecipientGroupSerializer
+from wrenchline.reports.serializers import ReportTemplateSerializer
 from wrenchline.resources.serializers import ResourceSerializer
 from wrenchline.selections.serializers import SavedSelectionSerializer
 from wrenchline.sync.rows import Row
@@ -77,4 +78,5 @@ TABLES = [
     ReplicatedTable(EventSerializer, build_recency_condition=match_recent_events),
     ReplicatedTable(ResourceSerializer, build_recency_condition=match_recent_parents),
     ReplicatedTable(AttachmentSerializer, build_recency_condition=match_recent_attachments),
+    ReplicatedTable(ReportTemplateSerializer, roles=PLANNING_ROLES),
 ]
