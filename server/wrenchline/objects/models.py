@@ -18,6 +18,9 @@ class ObjectType(models.TextChoices):
     OTHER = "other"
 
 
+CALIBRATABLE_TYPES = (ObjectType.TOOL, ObjectType.MEASURING_INSTRUMENT)
+
+
 class ObjectStatus(models.TextChoices):
     ACTIVE = "active"
     OUT_OF_SERVICE = "out_of_service", "Out of service"

@@ -8,7 +8,13 @@ from rest_framework.exceptions import ValidationError
 from wrenchline.core.errors import RuleViolationError
 from wrenchline.core.limits import MAX_TREE_DEPTH
 from wrenchline.core.transactions import WriteTransaction
-from wrenchline.objects.models import ChangeKind, MaintenanceObject, ObjectChange, ObjectStatus
+from wrenchline.objects.models import (
+    CALIBRATABLE_TYPES,
+    ChangeKind,
+    MaintenanceObject,
+    ObjectChange,
+    ObjectStatus,
+)
 from wrenchline.objects.tree import get_subtree_height, select_lineage_ids
 
 
@@ -25,6 +31,8 @@ def update_object(
 ) -> None:
     if "code" in changes:
         _check_code_is_unique(write, record.id, changes["code"])
+    if "type" in changes:
+        _check_type_suits_plans(record, changes["type"])
     if "parent" in changes and changes["parent"] != record.parent:
         _check_parent(record.id, changes["parent"])
         log_change(
@@ -34,8 +42,9 @@ def update_object(
             old_value=record.parent.name if record.parent else "",
             new_value=changes["parent"].name if changes["parent"] else "",
         )
-        # A position on the old parent's canvas could cover a tile on the new one.
-        changes = {"nav_x": None, "nav_y": None, **changes}
+        if not _has_new_position(record, changes):
+            # A position on the old parent's canvas could cover a tile on the new one.
+            changes = {**changes, "nav_x": None, "nav_y": None}
     if changes.get("status", record.status) != record.status:
         log_change(
             write,
@@ -96,6 +105,14 @@ def _check_code_is_unique(write: WriteTransaction, object_id: UUID, code: str) -
         raise ValidationError({"code": f"{duplicate.name} already has this code."})
 
 
+def _check_type_suits_plans(record: MaintenanceObject, object_type: str) -> None:
+    plan = record.plans.filter(is_calibration=True).first()
+    if plan and object_type not in CALIBRATABLE_TYPES:
+        raise ValidationError(
+            {"type": f"The calibration plan “{plan.title}” needs a tool or measuring instrument."}
+        )
+
+
 def _check_parent(object_id: UUID, parent: MaintenanceObject | None) -> None:
     if parent is None:
         return
@@ -107,3 +124,8 @@ def _check_parent(object_id: UUID, parent: MaintenanceObject | None) -> None:
         raise ValidationError(
             {"parentId": f"Objects can be nested at most {MAX_TREE_DEPTH} levels deep."}
         )
+
+
+def _has_new_position(record: MaintenanceObject, changes: dict[str, Any]) -> bool:
+    position = (changes.get("nav_x", record.nav_x), changes.get("nav_y", record.nav_y))
+    return position != (record.nav_x, record.nav_y)
