@@ -55,11 +55,12 @@ def compute_next_due(plan: MaintenancePlan, changes: dict[str, Any], today: date
     )
     yesterday = today - timedelta(days=1)
     last_excluded_day = max(yesterday, plan.last_generated or yesterday)
+    is_reactivated = changes.get("active", False) and not plan.active
     if recurrence != stored_recurrence:
-        if plan.last_generated is None:
+        if plan.last_generated is None and not is_reactivated:
             return recurrence.anchor
         return recurrence.find_occurrence_after(last_excluded_day)
-    if changes.get("active") and not plan.active:
+    if is_reactivated:
         return _build_recurrence(plan, plan.next_due).find_occurrence_after(last_excluded_day)
     return plan.next_due
 

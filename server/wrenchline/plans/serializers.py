@@ -58,12 +58,17 @@ class PlanStepSerializer(ApiSerializer):
     measurement = StepMeasurementSerializer(allow_null=True, default=None)
 
 
-class MaintenancePlanSerializer(RecordSerializer[MaintenancePlan]):
-    steps = DocumentField(
-        serializers.ListSerializer(child=PlanStepSerializer(), max_length=MAX_STEP_COUNT),
-        required=False,
-        validators=[validate_unique_step_ids],
+def build_checklist_field(**kwargs: Any) -> DocumentField:
+    schema: serializers.ListSerializer[Any] = serializers.ListSerializer(
+        child=PlanStepSerializer(),
+        max_length=MAX_STEP_COUNT,
+        error_messages={"max_length": "A checklist can have at most {max_length} steps."},
     )
+    return DocumentField(schema, required=False, validators=[validate_unique_step_ids], **kwargs)
+
+
+class MaintenancePlanSerializer(RecordSerializer[MaintenancePlan]):
+    steps = build_checklist_field()
 
     class Meta:
         model = MaintenancePlan

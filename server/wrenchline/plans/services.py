@@ -7,14 +7,13 @@ from rest_framework.exceptions import ValidationError
 
 from wrenchline.core.errors import RuleViolationError
 from wrenchline.core.transactions import WriteTransaction
-from wrenchline.objects.models import ChangeKind, ObjectType
+from wrenchline.objects.models import CALIBRATABLE_TYPES, ChangeKind
 from wrenchline.objects.services import log_change
 from wrenchline.plans.calibration import refresh_calibration
 from wrenchline.plans.models import EMAIL_OUTPUTS, MaintenancePlan
 from wrenchline.plans.schedule import compute_next_due, describe_schedule, iterate_due_dates
 
 PREVIEW_DATE_COUNT = 4
-CALIBRATABLE_TYPES = (ObjectType.TOOL, ObjectType.MEASURING_INSTRUMENT)
 
 
 def create_plan(write: WriteTransaction, *, values: dict[str, Any]) -> MaintenancePlan:
