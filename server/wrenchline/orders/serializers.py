@@ -10,15 +10,16 @@ from wrenchline.core.fields import (
     ExactDecimalField,
     IdField,
     OrganisationRelatedField,
+    OrganisationRelatedListField,
     TextField,
 )
-from wrenchline.core.limits import MAX_STEP_COUNT, MAX_TEXT_LENGTH
+from wrenchline.core.limits import MAX_TEXT_LENGTH
 from wrenchline.core.serializers import ApiSerializer, RecordSerializer
 from wrenchline.orders.models import StepOutcome, WorkOrder
 from wrenchline.plans.serializers import (
     PlanStepSerializer,
+    build_checklist_field,
     validate_active_user,
-    validate_unique_step_ids,
 )
 
 MAX_BULK_ORDER_COUNT = 500
@@ -39,12 +40,8 @@ class StepResultSerializer(PlanStepSerializer):
 
 
 class WorkOrderSerializer(RecordSerializer[WorkOrder]):
-    steps = DocumentField(
-        serializers.ListSerializer(child=PlanStepSerializer(), max_length=MAX_STEP_COUNT),
-        write_only=True,
-        required=False,
-        validators=[validate_unique_step_ids],
-        help_text="The checklist of a new order. It cannot be changed later.",
+    steps = build_checklist_field(
+        write_only=True, help_text="The checklist of a new order. It cannot be changed later."
     )
     step_results = DocumentField(StepResultSerializer(many=True), read_only=True)
 
@@ -93,12 +90,12 @@ class WorkOrderSerializer(RecordSerializer[WorkOrder]):
 class OrderBulkUpdateSerializer(ApiSerializer):
     """Changes the fields that are present on all the orders, or on none if one is refused."""
 
-    order_ids = serializers.ListField(
-        child=IdField(),
-        min_length=1,
+    order_ids = OrganisationRelatedListField(
+        source="orders",
+        queryset=WorkOrder.objects.only("number", "status"),
         max_length=MAX_BULK_ORDER_COUNT,
         error_messages={
-            "min_length": "Select at least one order.",
+            "empty": "Select at least one order.",
             "max_length": "Select at most {max_length} orders at once.",
         },
     )

@@ -1,12 +1,11 @@
 """A planner's changes to orders. A technician's changes are in `transitions.py`."""
 
 from typing import Any
-from uuid import UUID
 
 from django.db.models import Max
 from rest_framework.exceptions import ValidationError
 
-from wrenchline.core.errors import RecordNotFoundError, RuleViolationError
+from wrenchline.core.errors import RuleViolationError
 from wrenchline.core.transactions import WriteTransaction
 from wrenchline.orders.conflicts import save_bulk_edit, save_order_edit
 from wrenchline.orders.models import OrderStatus, WorkOrder
@@ -39,18 +38,15 @@ def update_order(write: WriteTransaction, *, order: WorkOrder, changes: dict[str
 
 
 def update_orders(
-    write: WriteTransaction, *, order_ids: list[UUID], changes: dict[str, Any]
+    write: WriteTransaction, *, orders: list[WorkOrder], changes: dict[str, Any]
 ) -> list[WorkOrder]:
-    """Apply `changes` to every order in `order_ids` and return them, or raise and change none."""
-    orders = WorkOrder.objects.filter(organisation=write.organisation, id__in=order_ids)
-    stored_orders = list(orders.only("number", "status").order_by("number"))
-    if len(stored_orders) < len(set(order_ids)):
-        raise ValidationError({"orderIds": RecordNotFoundError.default_detail})
-    for order in stored_orders:
+    """Apply `changes` to all `orders` and return the stored rows, or raise and change none."""
+    for order in orders:
         check_not_done(order)
         check_not_cancelled(order)
-    save_bulk_edit(write, orders, **changes)
-    return list(orders.order_by("number"))
+    queryset = WorkOrder.objects.filter(id__in=[order.id for order in orders])
+    save_bulk_edit(write, queryset, **changes)
+    return list(queryset.order_by("number"))
 
 
 def check_not_done(order: WorkOrder) -> None:

@@ -52,8 +52,7 @@ class OrderViewSet(RecordViewSet[WorkOrder]):
         body = request.data
         with begin_request_write(request) as write:
             changes = validate_input(OrderBulkUpdateSerializer, body, request)
-            order_ids = changes.pop("order_ids")
-            orders = services.update_orders(write, order_ids=order_ids, changes=changes)
+            orders = services.update_orders(write, orders=changes.pop("orders"), changes=changes)
         return Response(UpdatedOrdersSerializer({"results": orders}).data)
 
     @extend_schema(request=operations.START.serializer_class)
