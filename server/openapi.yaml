@@ -3924,7 +3924,6 @@ components:
             type: string
             format: uuid
           maxItems: 500
-          minItems: 1
         assigneeId:
           type: string
           format: uuid

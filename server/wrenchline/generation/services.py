@@ -6,6 +6,7 @@ from uuid import UUID
 
 from django.db.models import DateField, Exists, ExpressionWrapper, F, OuterRef, QuerySet, Value
 
+from wrenchline.accounts.models import User
 from wrenchline.core.locks import try_advisory_lock
 from wrenchline.core.models import Organisation
 from wrenchline.core.transactions import WriteTransaction, begin_write
@@ -53,9 +54,12 @@ def _select_due_plans(organisation: Organisation, today: date) -> QuerySet[Maint
 
 def _generate_batch(write: WriteTransaction, plans: list[MaintenancePlan], today: date) -> int:
     readings_by_plan = _load_previous_readings(plans)
+    active_users = User.objects.filter(organisation=write.organisation, active=True)
+    active_user_ids = set(active_users.values_list("id", flat=True))
     orders = []
     for number, plan in enumerate(plans, start=get_next_order_number(write)):
         advance = compute_advance(plan, plan.next_due, today)
+        has_active_assignee = plan.default_assignee_id in active_user_ids
         orders.append(
             WorkOrder(
                 organisation=write.organisation,
@@ -68,7 +72,7 @@ def _generate_batch(write: WriteTransaction, plans: list[MaintenancePlan], today
                 is_calibration=plan.is_calibration,
                 due_date=plan.next_due,
                 skipped_cycle_count=advance.skipped_cycle_count,
-                assignee_id=plan.default_assignee_id,
+                assignee_id=plan.default_assignee_id if has_active_assignee else None,
                 step_results=build_step_results(plan.steps, readings_by_plan[plan.id]),
                 created_at=write.now,
                 recipient_group_id=plan.recipient_group_id,
