@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from wrenchline.core.routers import RecordRouter
+from wrenchline.lifecycle.views import ObjectLifecycleViewSet, UserLifecycleViewSet
 
-urlpatterns: list[URLPattern] = []
+router = RecordRouter()
+router.register("users", UserLifecycleViewSet)
+router.register("objects", ObjectLifecycleViewSet)
+
+urlpatterns = router.urls
