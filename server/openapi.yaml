@@ -161,8 +161,6 @@ paths:
   /auth/login:
     post:
       operationId: auth_login_create
-      description: An endpoint that takes no token. `client_limit` applies to each
-        IP address and path.
       tags:
       - auth
       requestBody:
@@ -189,8 +187,6 @@ paths:
   /auth/refresh:
     post:
       operationId: auth_refresh_create
-      description: An endpoint that takes no token. `client_limit` applies to each
-        IP address and path.
       tags:
       - auth
       requestBody:
@@ -439,6 +435,30 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /diagnostics:
+    post:
+      operationId: diagnostics_create
+      description: Stores an error report of at most 16 KiB for 90 days. A client
+        may send 60 an hour.
+      tags:
+      - diagnostics
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ErrorReportRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /events:
     get:
       operationId: events_list
@@ -593,6 +613,34 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/GenerationResult'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /health:
+    get:
+      operationId: health_retrieve
+      description: Answers 200 while the database works, since every request works
+        without Redis.
+      tags:
+      - health
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Health'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Health'
           description: ''
         default:
           description: Error
@@ -908,6 +956,47 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /objects/{id}/duplicate:
+    post:
+      operationId: objects_duplicate_create
+      description: Copies the object and its plans under a new code. A repeated `id`
+        answers 200.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - objects
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DuplicationRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MaintenanceObject'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MaintenanceObject'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /objects/{id}/history:
     get:
       operationId: objects_history_retrieve
@@ -972,6 +1061,41 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/MeasurementSeriesList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /objects/{id}/retire:
+    post:
+      operationId: objects_retire_create
+      description: '`orders` applies to the unfinished orders of every object that
+        the request retires.'
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - objects
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RetirementRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MaintenanceObject'
           description: ''
         default:
           description: Error
@@ -2594,6 +2718,67 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /users/{id}/deactivate:
+    post:
+      operationId: users_deactivate_create
+      description: Ends every session of the user and prevents sign-in.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - users
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DeactivationRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /users/{id}/reactivate:
+    post:
+      operationId: users_reactivate_create
+      description: A user who has not accepted the invitation receives a new one.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - users
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /users/{id}/resend-invite:
     post:
       operationId: users_resend_invite_create
@@ -2616,6 +2801,31 @@ paths:
               schema:
                 $ref: '#/components/schemas/User'
           description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /users/{id}/revoke-invite:
+    post:
+      operationId: users_revoke_invite_create
+      description: Unassigns and deletes an invited user. One who appears in history
+        is deactivated.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - users
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
         default:
           description: Error
           content:
@@ -2980,6 +3190,15 @@ components:
       required:
       - email
       - password
+    DeactivationRequest:
+      type: object
+      properties:
+        reassignToId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Takes over unfinished orders and plans. Null unassigns them.
+            Absent, they stay.
     DueDates:
       type: object
       properties:
@@ -2990,6 +3209,22 @@ components:
             format: date
       required:
       - dueDates
+    DuplicationRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        code:
+          type: string
+          minLength: 1
+          maxLength: 20
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+      required:
+      - code
     Error:
       type: object
       properties:
@@ -3007,6 +3242,42 @@ components:
       - code
       - fields
       - message
+    ErrorReportRequest:
+      type: object
+      properties:
+        errorClass:
+          type: string
+          minLength: 1
+          maxLength: 100
+          pattern: ^[A-Za-z_$][A-Za-z0-9_$]*$
+        frames:
+          type: array
+          items:
+            $ref: '#/components/schemas/StackFrameRequest'
+          description: At most 50 frames, innermost first.
+        screenName:
+          oneOf:
+          - type: string
+            maxLength: 100
+            pattern: ^[A-Za-z_$][A-Za-z0-9_$]*$
+          - type: string
+            maxLength: 0
+        appVersion:
+          type: string
+          minLength: 1
+          maxLength: 32
+          pattern: ^[0-9]{1,4}(\.[0-9]{1,4}){0,2}(-(alpha|beta|rc)\.[0-9]{1,4})?$
+        osVersion:
+          type: string
+          minLength: 1
+          maxLength: 32
+          pattern: ^([A-Za-z]{1,7} )?[0-9]{1,4}(\.[0-9]{1,4}){0,2}$
+      required:
+      - appVersion
+      - errorClass
+      - frames
+      - osVersion
+      - screenName
     Event:
       type: object
       properties:
@@ -3270,6 +3541,30 @@ components:
           type: integer
       required:
       - createdCount
+    Health:
+      type: object
+      properties:
+        database:
+          enum:
+          - ok
+          - unavailable
+          type: string
+          x-spec-enum-id: dba573bdaa04317e
+        redis:
+          enum:
+          - ok
+          - unavailable
+          type: string
+          x-spec-enum-id: dba573bdaa04317e
+        lastGenerationAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: When the hourly generation job last finished.
+      required:
+      - database
+      - lastGenerationAt
+      - redis
     HistoryEntry:
       type: object
       properties:
@@ -6287,6 +6582,25 @@ components:
       - payload
       - recordId
       - type
+    RetirementRequest:
+      type: object
+      properties:
+        children:
+          enum:
+          - retire
+          - move_up
+          - keep
+          type: string
+          x-spec-enum-id: 59030e3994dedcee
+        orders:
+          enum:
+          - cancel
+          - keep
+          type: string
+          x-spec-enum-id: f7866df8dd2ef53f
+      required:
+      - children
+      - orders
     SavedSelection:
       type: object
       properties:
@@ -6485,6 +6799,38 @@ components:
       - access
       - refresh
       - user
+    StackFrameRequest:
+      type: object
+      properties:
+        functionName:
+          oneOf:
+          - type: string
+            maxLength: 100
+            pattern: ^([A-Z][A-Za-z0-9_$]*\.)?[A-Za-z_$<?][A-Za-z0-9_$>]*$
+          - type: string
+            maxLength: 0
+        fileName:
+          oneOf:
+          - type: string
+            maxLength: 100
+            pattern: ^(native|[A-Za-z0-9_.-]+\.(bundle|jsbundle|[jt]sx?))$
+          - type: string
+            maxLength: 0
+        line:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          nullable: true
+        column:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          nullable: true
+      required:
+      - column
+      - fileName
+      - functionName
+      - line
     StarterCodes:
       type: object
       properties:

@@ -145,6 +145,10 @@ CELERY_BEAT_SCHEDULE = {
         "task": "wrenchline.core.tasks.delete_expired_rate_counters",
         "schedule": crontab(minute=20),
     },
+    "delete-expired-reports": {
+        "task": "wrenchline.diagnostics.tasks.delete_expired_reports",
+        "schedule": crontab(hour=0, minute=20),
+    },
 }
 
 LOGGING = {

@@ -16,6 +16,7 @@ from wrenchline.core.errors import PayloadTooLargeError
 
 class JsonParser(BaseParser):
     media_type = "application/json"
+    max_byte_count: int = settings.DATA_UPLOAD_MAX_MEMORY_SIZE
 
     def parse(
         self,
@@ -23,8 +24,8 @@ class JsonParser(BaseParser):
         media_type: str | None = None,
         parser_context: Mapping[str, Any] | None = None,
     ) -> Any:
-        body = stream.read(settings.DATA_UPLOAD_MAX_MEMORY_SIZE + 1)
-        if len(body) > settings.DATA_UPLOAD_MAX_MEMORY_SIZE:
+        body = stream.read(self.max_byte_count + 1)
+        if len(body) > self.max_byte_count:
             raise PayloadTooLargeError
         try:
             return orjson.loads(body)

@@ -44,6 +44,7 @@ def get_undocumented_classes() -> list[type]:
     base_class_paths = [
         "wrenchline.core.serializers.ApiSerializer",
         "wrenchline.core.serializers.RecordSerializer",
+        "wrenchline.core.views.AnonymousView",
         "wrenchline.core.views.RecordViewSet",
     ]
     # Importing a view loads this module through DEFAULT_SCHEMA_CLASS, so these load on demand.

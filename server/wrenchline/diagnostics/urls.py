@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from wrenchline.diagnostics.views import ErrorReportView, HealthView
+
+urlpatterns = [
+    path("diagnostics", ErrorReportView.as_view()),
+    path("health", HealthView.as_view()),
+]

@@ -3,6 +3,7 @@ import logging
 from celery import shared_task
 
 from wrenchline.core.models import Organisation
+from wrenchline.diagnostics.health import record_generation_run
 from wrenchline.generation.services import generate_orders
 
 logger = logging.getLogger(__name__)
@@ -16,3 +17,4 @@ def generate_all_orders() -> None:
         except Exception:
             # One organisation's failure must not delay the orders of the others.
             logger.exception("Order generation failed for organisation_id=%s", organisation.id)
+    record_generation_run()
