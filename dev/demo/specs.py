@@ -7,6 +7,7 @@ are referenced by their code, and checklist steps by their index. Decimals are s
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, field
 
+from wrenchline.attachments.models import AttachmentParentType
 from wrenchline.core.roles import Role
 from wrenchline.events.models import EventType
 from wrenchline.objects.models import ChangeKind, ObjectStatus, ObjectType
@@ -163,3 +164,14 @@ class SelectionSpec:
     location_code: str | None = None
     due_window: str = "any"
     sort: str = "name"
+
+
+@dataclass(frozen=True, kw_only=True)
+class AttachmentSpec:
+    name: str
+    source_name: str
+    """A file in `data/files`. An SVG file becomes a photo, and an HTML file a PDF."""
+    object_code: str
+    parent_type: AttachmentParentType = AttachmentParentType.OBJECT
+    """Selects the object, its order in progress, or its event with `event_description`."""
+    event_description: str = ""

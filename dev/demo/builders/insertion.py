@@ -3,6 +3,7 @@
 from collections import defaultdict
 from uuid import UUID
 
+from dev.demo.builders.attachments import add_attachment
 from dev.demo.builders.changes import add_change
 from dev.demo.builders.events import add_event
 from dev.demo.builders.master_data import add_master_data
@@ -10,6 +11,7 @@ from dev.demo.builders.orders import add_one_off_order
 from dev.demo.builders.plans import add_plan
 from dev.demo.builders.plant import Plant
 from dev.demo.builders.selections import add_selections
+from dev.demo.data.attachments import ATTACHMENTS
 from dev.demo.data.calibration_plans import CALIBRATION_PLANS
 from dev.demo.data.changes import CHANGES
 from dev.demo.data.depot_events import DEPOT_EVENTS
@@ -33,6 +35,8 @@ def insert_plant(write: WriteTransaction, email_domain: str) -> None:
     add_master_data(plant)
     _add_history(plant)
     _assign_order_numbers(plant)
+    for attachment_spec in ATTACHMENTS:
+        add_attachment(plant, attachment_spec)
     add_selections(plant)
     plant.insert_records()
     _store_calibration_states(plant)
