@@ -15,10 +15,13 @@
       <p>Mail from the development server stays here until you stop it.</p>
     </header>
     <main>
-      <!-- prettier-ignore -->
       <label class="card">
-        <input type="checkbox" role="switch" value="*" {{ is_all_failing|yesno:"checked," }} />
-        Make every delivery fail
+        {% if is_all_failing %}
+        <input type="checkbox" role="switch" value="*" checked />
+        {% else %}
+        <input type="checkbox" role="switch" value="*" />
+        {% endif %}
+        <span>Make every delivery fail</span>
       </label>
       {% for address in failing_addresses %}
       <label class="card">
