@@ -648,6 +648,134 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /imports:
+    post:
+      operationId: imports_create
+      description: Reads a file and keeps its sheets for 24 hours. Imports nothing.
+      tags:
+      - imports
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/ImportFileRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportUpload'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /imports/{id}/commit:
+    post:
+      operationId: imports_commit_create
+      description: Imports the rows in one transaction. A retry returns the first
+        result.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - imports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ImportOptionsRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportResult'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /imports/{id}/preview:
+    post:
+      operationId: imports_preview_create
+      description: Returns what a commit with the same body would do, or a question
+        to answer first.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - imports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ImportOptionsRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportPreview'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /imports/template:
+    get:
+      operationId: imports_template_retrieve
+      description: Returns a workbook with the column names and example rows.
+      parameters:
+      - in: query
+        name: kind
+        schema:
+          enum:
+          - objects
+          - plans
+          type: string
+          x-spec-enum-id: 3319638bd9da89ff
+          minLength: 1
+        required: true
+      tags:
+      - imports
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /me:
     get:
       operationId: me_retrieve
@@ -3622,6 +3750,368 @@ components:
       required:
       - nextCursor
       - results
+    ImportColumn:
+      type: object
+      properties:
+        index:
+          type: integer
+        letter:
+          type: string
+        name:
+          type: string
+          description: The header, or “Column C” if it has none.
+        sampleValues:
+          type: array
+          items:
+            type: string
+      required:
+      - index
+      - letter
+      - name
+      - sampleValues
+    ImportDateQuestion:
+      type: object
+      description: One ambiguous value, and the date that it means under each `dateOrder`.
+      properties:
+        rowNumber:
+          type: integer
+        value:
+          type: string
+        dayFirst:
+          type: string
+          format: date
+        monthFirst:
+          type: string
+          format: date
+      required:
+      - dayFirst
+      - monthFirst
+      - rowNumber
+      - value
+    ImportField:
+      type: object
+      properties:
+        key:
+          type: string
+          description: The field's key in a mapping.
+        title:
+          type: string
+        hint:
+          type: string
+        isRequired:
+          type: boolean
+          description: Whether a new record needs a value.
+      required:
+      - hint
+      - isRequired
+      - key
+      - title
+    ImportFileRequest:
+      type: object
+      properties:
+        kind:
+          enum:
+          - objects
+          - plans
+          type: string
+          x-spec-enum-id: 3319638bd9da89ff
+        file:
+          type: string
+          format: binary
+          description: CSV or XLSX, up to 20 MB.
+      required:
+      - file
+      - kind
+    ImportOptionsRequest:
+      type: object
+      properties:
+        sheet:
+          type: string
+          nullable: true
+          minLength: 1
+          description: A sheet's name. Defaults to the suggested sheet.
+        mapping:
+          type: object
+          additionalProperties:
+            type: integer
+            minimum: 0
+            nullable: true
+          nullable: true
+          description: A column index for each field key to import. Defaults to the
+            suggestion.
+        skipInvalidRows:
+          type: boolean
+          default: false
+        defaultType:
+          enum:
+          - site
+          - building
+          - plant
+          - assembly
+          - machine
+          - tool
+          - measuring_instrument
+          - other
+          type: string
+          x-spec-enum-id: dac7b404e65c21d7
+          default: other
+          description: 'Objects: the type of a new object whose row has none.'
+        blankParentRepeats:
+          type: boolean
+          default: false
+          description: 'Objects: a row without a parent takes that of the row above.'
+        createMissingParents:
+          type: boolean
+          default: false
+          description: 'Objects: create a parent that is neither stored nor in the
+            file.'
+        parentType:
+          enum:
+          - site
+          - building
+          - plant
+          - assembly
+          - machine
+          - tool
+          - measuring_instrument
+          - other
+          type: string
+          x-spec-enum-id: dac7b404e65c21d7
+          default: site
+          description: 'Objects: the type of a created parent.'
+        defaultKind:
+          enum:
+          - inspection
+          - maintenance
+          type: string
+          x-spec-enum-id: df048b31f23e65fd
+          default: maintenance
+          description: 'Plans: the kind of a new plan whose row has none.'
+        dateOrder:
+          enum:
+          - day_first
+          - month_first
+          type: string
+          x-spec-enum-id: 5924aed76ef7a43b
+          description: 'Plans: the answer to `dateQuestion`.'
+    ImportPlanEntry:
+      type: object
+      properties:
+        objectCode:
+          type: string
+        objectName:
+          type: string
+        title:
+          type: string
+        kind:
+          enum:
+          - inspection
+          - maintenance
+          type: string
+          x-spec-enum-id: df048b31f23e65fd
+        schedule:
+          type: string
+        nextDue:
+          type: string
+          format: date
+        outcome:
+          enum:
+          - new
+          - changed
+          - unchanged
+          type: string
+          x-spec-enum-id: e1c67eb11f4d1f3a
+      required:
+      - kind
+      - nextDue
+      - objectCode
+      - objectName
+      - outcome
+      - schedule
+      - title
+    ImportPreview:
+      type: object
+      description: Exactly one of the two properties is not null.
+      properties:
+        dateQuestion:
+          allOf:
+          - $ref: '#/components/schemas/ImportDateQuestion'
+          nullable: true
+        result:
+          allOf:
+          - $ref: '#/components/schemas/ImportResult'
+          nullable: true
+      required:
+      - dateQuestion
+      - result
+    ImportResult:
+      type: object
+      description: The new, changed, unchanged and invalid counts add up to the sheet's
+        `rowCount`.
+      properties:
+        newCount:
+          type: integer
+        changedCount:
+          type: integer
+        unchangedCount:
+          type: integer
+        invalidCount:
+          type: integer
+        rowErrors:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportRowError'
+          readOnly: true
+          description: The first 1000, in row order.
+        rowErrorCount:
+          type: integer
+          readOnly: true
+        generatedCodeCount:
+          type: integer
+          description: 'Objects: rows with a blank code.'
+        missingParentCount:
+          type: integer
+          description: 'Objects: parents that are neither stored nor in the file.'
+        createdParentCount:
+          type: integer
+          description: 'Objects: not part of `newCount`.'
+        tree:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportTreeEntry'
+          description: 'Objects: part of the tree, depth first.'
+        dueOrderCount:
+          type: integer
+          description: 'Plans: the orders that the next `POST /generate` creates from
+            them.'
+        plans:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportPlanEntry'
+          description: 'Plans: some of them.'
+      required:
+      - changedCount
+      - createdParentCount
+      - dueOrderCount
+      - generatedCodeCount
+      - invalidCount
+      - missingParentCount
+      - newCount
+      - plans
+      - rowErrorCount
+      - rowErrors
+      - tree
+      - unchangedCount
+    ImportRowError:
+      type: object
+      properties:
+        rowNumber:
+          type: integer
+          description: As a spreadsheet program shows it.
+        columnLetter:
+          type: string
+          nullable: true
+        columnName:
+          type: string
+          nullable: true
+        value:
+          type: string
+        message:
+          type: string
+      required:
+      - columnLetter
+      - columnName
+      - message
+      - rowNumber
+      - value
+    ImportSheet:
+      type: object
+      properties:
+        name:
+          type: string
+        rowCount:
+          type: integer
+        columns:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportColumn'
+        suggestedMapping:
+          type: object
+          additionalProperties:
+            type: integer
+      required:
+      - columns
+      - name
+      - rowCount
+      - suggestedMapping
+    ImportTreeEntry:
+      type: object
+      properties:
+        depth:
+          type: integer
+          description: 0 for a root.
+        code:
+          type: string
+        name:
+          type: string
+        type:
+          enum:
+          - site
+          - building
+          - plant
+          - assembly
+          - machine
+          - tool
+          - measuring_instrument
+          - other
+          type: string
+          x-spec-enum-id: dac7b404e65c21d7
+        outcome:
+          enum:
+          - new
+          - changed
+          - unchanged
+          type: string
+          x-spec-enum-id: e1c67eb11f4d1f3a
+        childCount:
+          type: integer
+          description: Its children in this import, including those that are not listed.
+      required:
+      - childCount
+      - code
+      - depth
+      - name
+      - outcome
+      - type
+    ImportUpload:
+      type: object
+      properties:
+        kind:
+          enum:
+          - objects
+          - plans
+          type: string
+          x-spec-enum-id: 3319638bd9da89ff
+        id:
+          type: string
+          format: uuid
+        targetFields:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportField'
+        sheets:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportSheet'
+          description: A CSV file has one.
+        suggestedSheet:
+          type: string
+      required:
+      - id
+      - kind
+      - sheets
+      - suggestedSheet
+      - targetFields
     InvitationRequest:
       type: object
       properties:

@@ -149,6 +149,10 @@ CELERY_BEAT_SCHEDULE = {
         "task": "wrenchline.diagnostics.tasks.delete_expired_reports",
         "schedule": crontab(hour=0, minute=20),
     },
+    "delete-expired-import-uploads": {
+        "task": "wrenchline.imports.tasks.delete_expired_uploads",
+        "schedule": crontab(minute=41),
+    },
 }
 
 LOGGING = {

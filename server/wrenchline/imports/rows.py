@@ -1,0 +1,84 @@
+"""Parses the mapped cells of a sheet, without access to the database."""
+
+from collections import defaultdict
+from collections.abc import Hashable, Iterable, Sequence
+from dataclasses import dataclass
+from typing import Any
+
+from django.db import models
+
+from wrenchline.imports.fields import ImportField, InvalidCellError
+from wrenchline.imports.mapping import ColumnMapping
+from wrenchline.imports.reading.sheets import Sheet
+from wrenchline.imports.text import clean_text
+
+FORMULA_ERRORS = frozenset(
+    ["#DIV/0!", "#N/A", "#NAME?", "#NULL!", "#NUM!", "#REF!", "#SPILL!", "#VALUE!"]
+)
+WHOLE_ROW = ""
+"""The key in `Row.errors` of an error that belongs to no field."""
+
+
+class Outcome(models.TextChoices):
+    NEW = "new"
+    CHANGED = "changed"
+    UNCHANGED = "unchanged"
+
+
+@dataclass(slots=True, eq=False)
+class Row:
+    number: int
+    values: dict[str, Any]
+    """By field name. An empty cell has no entry, and an invalid cell keeps its text."""
+    errors: dict[str, str]
+    """Messages by field name."""
+    outcome: Outcome | None = None
+    """Set for a valid row once it is compared with the stored records."""
+
+    def add_error(self, field_name: str, message: str) -> None:
+        self.errors.setdefault(field_name, message)
+
+
+def parse_rows(sheet: Sheet, fields: Sequence[ImportField], mapping: ColumnMapping) -> list[Row]:
+    """Return one `Row` for each data row of `sheet`, in the same order."""
+    mapped_fields = [(field, mapping[field.name]) for field in fields if field.name in mapping]
+    rows = []
+    for row_index, row_number in enumerate(sheet.row_numbers):
+        cells = sheet.get_cells(row_index)
+        row = Row(row_number, values={}, errors={})
+        if any(map(clean_text, cells[len(sheet.columns) :])):
+            row.add_error(
+                WHOLE_ROW,
+                "This row has more cells than there are column names. "
+                "Put quotation marks around text that contains the separator.",
+            )
+        for field, column_index in mapped_fields:
+            if text := clean_text(cells[column_index]):
+                _parse_cell(row, field, text)
+        rows.append(row)
+    return rows
+
+
+def reject_duplicates(
+    keyed_rows: Iterable[tuple[Hashable, Row]], field_name: str, key_label: str
+) -> None:
+    """Add an error to every row that shares its key, since none of them takes precedence."""
+    rows_by_key = defaultdict(list)
+    for key, row in keyed_rows:
+        rows_by_key[key].append(row)
+    for first_row, *later_rows in rows_by_key.values():
+        for row in later_rows:
+            message = f"Rows {first_row.number} and {row.number} have the same {key_label}."
+            first_row.add_error(field_name, message)
+            row.add_error(field_name, message)
+
+
+def _parse_cell(row: Row, field: ImportField, text: str) -> None:
+    row.values[field.name] = text
+    if text in FORMULA_ERRORS:
+        row.add_error(field.name, "This cell holds a formula error. Correct it or empty it.")
+        return
+    try:
+        row.values[field.name] = field.parse_cell(text)
+    except InvalidCellError as error:
+        row.add_error(field.name, str(error))
