@@ -103,3 +103,19 @@ def test_last_status_change_of_each_object_matches_its_status():
     logged_statuses = {change.object: change.new_value for change in changes}
 
     assert logged_statuses == {record: record.get_status_display() for record in logged_statuses}
+
+
+def test_every_report_template_returns_rows(demo_client):
+    templates = demo_client.get("/templates").json()["results"]
+
+    row_counts = {
+        template["name"]: len(demo_client.post("/reports/run", template).json()["rows"])
+        for template in templates
+    }
+
+    assert row_counts == {
+        "Orders by month": 6,
+        "Staff time by week": 14,
+        "Calibration register": 6,
+        "Faults for the monthly meeting": 7,
+    }

@@ -10,6 +10,7 @@ from dev.demo.builders.master_data import add_master_data
 from dev.demo.builders.orders import add_one_off_order
 from dev.demo.builders.plans import add_plan
 from dev.demo.builders.plant import Plant
+from dev.demo.builders.report_templates import add_report_templates
 from dev.demo.builders.selections import add_selections
 from dev.demo.data.attachments import ATTACHMENTS
 from dev.demo.data.calibration_plans import CALIBRATION_PLANS
@@ -38,6 +39,7 @@ def insert_plant(write: WriteTransaction, email_domain: str) -> None:
     for attachment_spec in ATTACHMENTS:
         add_attachment(plant, attachment_spec)
     add_selections(plant)
+    add_report_templates(plant)
     plant.insert_records()
     _store_calibration_states(plant)
 
