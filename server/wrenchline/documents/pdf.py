@@ -1,5 +1,6 @@
 """Renders Django templates to PDF."""
 
+import re
 from collections.abc import Mapping
 from dataclasses import dataclass
 from typing import Any
@@ -11,6 +12,11 @@ from weasyprint.text.fonts import FontConfiguration
 from weasyprint.urls import URLFetcher
 
 from wrenchline.core.models import Organisation
+
+# Pasted text can hold these characters. WeasyPrint raises an error at U+2029, draws boxes for the
+# control characters, and lets a directional override reverse the text that follows it.
+LINE_SEPARATOR_PATTERN = re.compile(r"[\v\f\x85\u2028\u2029]")
+CONTROL_CHARACTER_PATTERN = re.compile(r"[\x00-\x08\x0e-\x1f\x7f-\x9f\u202a-\u202e]")
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -47,4 +53,5 @@ def _render_html(source: PdfSource) -> str:
         **source.context,
     }
     with timezone.override(source.organisation.time_zone):
-        return render_to_string(source.template_name, context)
+        html = render_to_string(source.template_name, context)
+    return CONTROL_CHARACTER_PATTERN.sub("", LINE_SEPARATOR_PATTERN.sub("\n", html))

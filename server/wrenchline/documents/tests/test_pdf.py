@@ -70,6 +70,16 @@ def test_non_latin_text_has_no_missing_glyph(caplog):
     assert caplog.messages == []
 
 
+@pytest.mark.parametrize("separator", ["\v", "\x85", "\u2028", "\u2029"])
+def test_unicode_line_separator_separates_words(separator):
+    assert "Shaft seal" in extract_text(render_pdf(build_source(rows=[f"Shaft{separator}seal"])))
+
+
+@pytest.mark.parametrize("character", ["\x01", "\x7f", "\u202e"])
+def test_control_character_is_omitted(character):
+    assert "Shaft seal" in extract_text(render_pdf(build_source(rows=[f"Shaft {character}seal"])))
+
+
 def test_local_file_is_not_loaded(tmp_path):
     image_path = tmp_path / "photo.png"
     Image.new("RGB", (8, 8)).save(image_path)
