@@ -3,7 +3,7 @@ import pytest
 from tests.clients import UserClient
 from tests.factories import OrganisationFactory, UserFactory
 
-pytest_plugins = ["tests.broker", "tests.outages"]
+pytest_plugins = ["tests.broker", "tests.outages", "tests.smtp"]
 
 
 @pytest.fixture

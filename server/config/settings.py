@@ -153,6 +153,10 @@ CELERY_BEAT_SCHEDULE = {
         "task": "wrenchline.imports.tasks.delete_expired_uploads",
         "schedule": crontab(minute=41),
     },
+    "send-pending-order-emails": {
+        "task": "wrenchline.delivery.tasks.send_all_pending_emails",
+        "schedule": crontab(),
+    },
 }
 
 LOGGING = {

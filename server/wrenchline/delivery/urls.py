@@ -1,3 +1,7 @@
-from django.urls import URLPattern
+from wrenchline.core.routers import RecordRouter
+from wrenchline.delivery.views import OrderDeliveryViewSet
 
-urlpatterns: list[URLPattern] = []
+router = RecordRouter()
+router.register("orders", OrderDeliveryViewSet)
+
+urlpatterns = router.urls

@@ -10,6 +10,7 @@ from wrenchline.accounts.models import User
 from wrenchline.core.locks import try_advisory_lock
 from wrenchline.core.models import Organisation
 from wrenchline.core.transactions import WriteTransaction, begin_write
+from wrenchline.delivery.services import dispatch_pending_emails
 from wrenchline.orders.models import UNFINISHED_STATUSES, EmailStatus, WorkOrder
 from wrenchline.orders.services import get_next_order_number
 from wrenchline.orders.steps import Reading, build_step_results
@@ -37,6 +38,8 @@ def generate_orders(organisation: Organisation) -> int:
                 break
             with begin_write(organisation, user_id=None) as write:
                 created_count += _generate_batch(write, list(due_plans[:BATCH_SIZE]), today)
+    if created_count:
+        dispatch_pending_emails(organisation)
     return created_count
 
 

@@ -9,6 +9,8 @@ from decimal import Decimal
 from django import template
 from django.utils import dateformat, timezone
 
+from wrenchline.codes.models import Code
+
 register = template.Library()
 
 
@@ -41,3 +43,20 @@ def format_minutes(total_minutes: int | None) -> str:
     if not hours:
         return f"{minutes} min"
     return f"{hours} h {minutes} min" if minutes else f"{hours} h"
+
+
+@register.filter
+def format_limits(lower_limit: Decimal | str | None, upper_limit: Decimal | str | None) -> str:
+    """Format the limits of a measurement as "5 to 10", "min. 5" or "max. 10"."""
+    lower_text, upper_text = format_decimal(lower_limit), format_decimal(upper_limit)
+    if lower_text and upper_text:
+        return f"{lower_text} to {upper_text}"
+    if lower_text:
+        return f"min. {lower_text}"
+    return f"max. {upper_text}" if upper_text else ""
+
+
+@register.filter
+def format_code(code: Code | None) -> str:
+    """Format an entry of a code list as "Wear (C1)"."""
+    return f"{code.text} ({code.code})" if code else ""

@@ -8,6 +8,7 @@ from wrenchline.documents.templatetags.formats import (
     format_date,
     format_datetime,
     format_decimal,
+    format_limits,
     format_minutes,
 )
 
@@ -46,6 +47,14 @@ def test_decimal_is_exact_without_trailing_zeros(value, expected):
 )
 def test_minutes_are_split_into_hours(total_minutes, expected):
     assert format_minutes(total_minutes) == expected
+
+
+@pytest.mark.parametrize(
+    ("lower_limit", "upper_limit", "expected"),
+    [("-20", "0", "-20 to 0"), (0, None, "min. 0"), (None, "10.50", "max. 10.5"), (None, None, "")],
+)
+def test_limits_name_only_the_bounds_that_are_set(lower_limit, upper_limit, expected):
+    assert format_limits(lower_limit, upper_limit) == expected
 
 
 @pytest.mark.parametrize("function", [format_date, format_datetime, format_decimal, format_minutes])

@@ -129,6 +129,20 @@ th {
   font-weight: bold;
 }
 
+/* A table of labelled values: each cell starts with a `.caption`. */
+.facts td {
+  padding: 0 4mm 2mm 0;
+  border: none;
+}
+
+.facts td:nth-child(2) {
+  width: 40%;
+}
+
+.facts td:nth-child(3) {
+  width: 25%;
+}
+
 /* Text */
 
 .secondary {
