@@ -1167,6 +1167,54 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /objects/{id}/logbook:
+    get:
+      operationId: objects_logbook_retrieve
+      description: Returns the object's history as a PDF. More than 3000 objects,
+        plans, orders, steps, events, resources and changes in total are refused with
+        the code `logbook_too_large`.
+      parameters:
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date
+        description: Inclusive.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: subtree
+        schema:
+          type: boolean
+          default: false
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date
+        description: Inclusive.
+      tags:
+      - objects
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /objects/{id}/measurements:
     get:
       operationId: objects_measurements_retrieve
@@ -1519,6 +1567,68 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /orders/{id}/pdf:
+    get:
+      operationId: orders_pdf_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orders
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /orders/{id}/send:
+    post:
+      operationId: orders_send_create
+      description: Queues the e-mail. `emailStatus` is `pending`, and later becomes
+        `sent` or `failed`.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SendOrderRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkOrder'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /orders/{id}/start:
     post:
       operationId: orders_start_create
@@ -1600,6 +1710,58 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/UpdatedOrders'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /orders/mark-printed:
+    post:
+      operationId: orders_mark_printed_create
+      description: Clears `toPrint` on the orders.
+      tags:
+      - orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PrintJobRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /orders/print:
+    post:
+      operationId: orders_print_create
+      description: Returns one PDF of the orders and leaves `toPrint` as it is. More
+        than 3000 orders, steps and resources in total are refused with the code `print_job_too_large`.
+      tags:
+      - orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PrintJobRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
           description: ''
         default:
           description: Error
@@ -5789,6 +5951,17 @@ components:
       required:
       - recordedAt
       - value
+    PrintJobRequest:
+      type: object
+      properties:
+        orderIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 100
+      required:
+      - orderIds
     PrinterPreset:
       type: object
       properties:
@@ -7276,6 +7449,18 @@ components:
           type: string
           default: ''
           maxLength: 120
+    SendOrderRequest:
+      type: object
+      properties:
+        recipientGroupId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Replaces the order's group. Required if the order has none.
+        confirmResend:
+          type: boolean
+          description: Must be true once `pdfSentAt` is set, or the request is refused
+            with the code `resend_needs_confirmation`.
     Session:
       type: object
       properties:

@@ -39,6 +39,7 @@ INSTALLED_APPS = [
     "wrenchline.documents",
     "wrenchline.delivery",
     "wrenchline.labels",
+    "wrenchline.logbook",
     "wrenchline.reports",
     "wrenchline.imports",
     "wrenchline.sync",

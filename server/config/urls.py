@@ -19,6 +19,7 @@ urlpatterns = [
     path("", include("wrenchline.history.urls")),
     path("", include("wrenchline.delivery.urls")),
     path("", include("wrenchline.labels.urls")),
+    path("", include("wrenchline.logbook.urls")),
     path("", include("wrenchline.reports.urls")),
     path("", include("wrenchline.imports.urls")),
     path("", include("wrenchline.sync.urls")),
