@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { radius, spacing, type Tone, useTheme } from '../../theme';
+import { Icon, type IconName } from '../base/Icon';
+import { Typography } from '../base/Typography';
+import { TextButton } from '../controls/TextButton';
+import { Column, Row } from '../layout/Flex';
+
+interface Props {
+  message: string;
+  tone?: Tone;
+  icon?: IconName;
+  action?: { label: string; onPress: () => void };
+}
+
+export function Banner({ message, tone = 'neutral', icon, action }: Props): ReactElement {
+  const backgroundColor = useTheme().tones[tone].tint;
+  const isAlert = tone === 'danger';
+  return (
+    <Row
+      role={isAlert ? 'alert' : undefined}
+      aria-live="polite"
+      style={[styles.banner, { backgroundColor }]}
+    >
+      <Icon
+        name={icon ?? (isAlert ? 'alert-circle-outline' : 'information-outline')}
+        color={tone}
+      />
+      <Column fill>
+        <Typography variant="caption" color={tone}>
+          {message}
+        </Typography>
+      </Column>
+      {action && <TextButton color={tone} {...action} />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    minHeight: 44,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.input,
+  },
+});

@@ -1,0 +1,94 @@
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useEffect,
+  useState,
+} from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useRequiredContext } from '../../hooks/useRequiredContext';
+import { createStyles, darkColors, radius, shadows, spacing } from '../../theme';
+import { Icon, type IconName } from '../base/Icon';
+import { Typography } from '../base/Typography';
+import { FLOATING_BUTTON_CLEARANCE } from '../controls/FloatingButton';
+
+type ToastKind = 'success' | 'notice' | 'error';
+type ShowToast = (message: string, kind?: ToastKind) => void;
+
+const DURATIONS_MS: Record<ToastKind, number> = { success: 2500, notice: 6000, error: 6000 };
+const ICONS: Record<ToastKind, IconName> = {
+  success: 'check-circle-outline',
+  notice: 'information-outline',
+  error: 'alert-circle-outline',
+};
+
+const ToastContext = createContext<ShowToast | null>(null);
+
+export function useToast(): ShowToast {
+  return useRequiredContext(ToastContext, 'ToastContext');
+}
+
+export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  const bottom = useSafeAreaInsets().bottom + FLOATING_BUTTON_CLEARANCE;
+  const [toast, setToast] = useState<{ message: string; kind: ToastKind } | null>(null);
+  const showToast = useCallback<ShowToast>(
+    (message, kind = 'success') => setToast({ message, kind }),
+    [],
+  );
+
+  useEffect(() => {
+    if (!toast) {
+      return;
+    }
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(() => setToast(null), DURATIONS_MS[toast.kind]);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <ToastContext value={showToast}>
+      {children}
+      {toast && (
+        <View style={[styles.overlay, { bottom }]}>
+          <Animated.View
+            role="status"
+            entering={FadeInDown.duration(180)}
+            style={[styles.toast, toast.kind === 'error' && styles.errorToast]}
+          >
+            <Icon name={ICONS[toast.kind]} color="onPrimary" />
+            <Typography variant="bodyStrong" color="onPrimary">
+              {toast.message}
+            </Typography>
+          </Animated.View>
+        </View>
+      )}
+    </ToastContext>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  overlay: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    maxWidth: '100%',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radius.button,
+    backgroundColor: darkColors.border,
+    boxShadow: shadows.raised,
+  },
+  errorToast: { backgroundColor: colors.destructive },
+}));

@@ -1,0 +1,51 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { t } from '../../i18n';
+import { createStyles } from '../../theme';
+import { Icon } from '../base/Icon';
+import { IconButton } from '../controls/IconButton';
+import { Row } from '../layout/Flex';
+import { BareInput } from './BareInput';
+import { type FieldBinding, useFieldStyles } from './FieldFrame';
+
+interface Props extends FieldBinding<string> {
+  /** The placeholder and accessible name. It lists what the search covers. */
+  label: string;
+  /** A button beside the field. */
+  accessory?: ReactNode;
+}
+
+export function SearchField({ label, value, onChange, accessory }: Props): ReactElement {
+  const fieldStyles = useFieldStyles();
+  const styles = useStyles();
+  return (
+    <Row>
+      <View style={[fieldStyles.box, styles.box]}>
+        <Icon name="magnify" />
+        <BareInput
+          role="searchbox"
+          aria-label={label}
+          placeholder={label}
+          value={value}
+          onChangeText={onChange}
+          autoCapitalize="none"
+          autoCorrect={false}
+          returnKeyType="search"
+        />
+        {value !== '' && (
+          <IconButton
+            icon="close-circle"
+            label={t('common.clearSearch')}
+            onPress={() => onChange('')}
+          />
+        )}
+      </View>
+      {accessory}
+    </Row>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  box: { flex: 1, backgroundColor: colors.surface },
+}));

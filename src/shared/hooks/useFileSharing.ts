@@ -1,0 +1,31 @@
+import type { DownloadedFile } from '../api/client';
+import { usePlatform } from '../platform/PlatformContext';
+import { throwStorageError } from '../store/persistence/JsonStorage';
+
+const UNSAFE_FILE_NAME_CHARACTERS = /[\\/:*?"<>|#%.\s]+/g;
+// At four bytes a character this stays below the 255 bytes that file systems allow.
+const MAX_FILE_NAME_LENGTH = 60;
+
+interface FileDescription {
+  /** Any user text. It becomes the file's name. */
+  name: string;
+  extension: string;
+  /** The title of the share sheet. Defaults to `name`. */
+  title?: string;
+}
+
+/** Returns a function that saves a download and opens the system share sheet for it. */
+export function useFileSharing(): (
+  download: DownloadedFile,
+  description: FileDescription,
+) => Promise<void> {
+  const { files, sharing } = usePlatform();
+  return async (download, { name, extension, title = name }) => {
+    const characters = [...name.replace(UNSAFE_FILE_NAME_CHARACTERS, ' ')];
+    const baseName = characters.slice(0, MAX_FILE_NAME_LENGTH).join('').trim() || 'Wrenchline';
+    const file = await files
+      .saveDownload({ ...download, name: `${baseName}.${extension}` })
+      .catch(throwStorageError);
+    await sharing.shareFile(file, title);
+  };
+}

@@ -1,0 +1,6 @@
+export * from './auth';
+export * from './codes';
+export * from './common';
+export * from './home';
+export * from './orders';
+export * from './records';

@@ -1,0 +1,24 @@
+// Hermes has no Intl.PluralRules, which i18next needs.
+import 'intl-pluralrules';
+
+import { createInstance } from 'i18next';
+
+import * as en from './en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+const i18n = createInstance();
+
+void i18n.init({
+  lng: 'en',
+  resources: { en: { translation: { ...en } } },
+  initAsync: false,
+  // React Native renders text, not HTML.
+  interpolation: { escapeValue: false },
+});
+
+export const t = i18n.t;
