@@ -1,0 +1,4 @@
+/** The screens of a signed-in member. Each feature adds one line. */
+export { codeScreens } from '../features/codes';
+export { homeScreens } from '../features/home';
+export { orderScreens } from '../features/orders';

@@ -1,0 +1,61 @@
+import { z } from 'zod';
+
+import type { Code, CodeList } from '../../../shared/api/types';
+import { useConfirmation, useToast } from '../../../shared/components';
+import { codeRule, type FormOf, nameRule, useSubmitForm } from '../../../shared/forms';
+import { type Action, useAction } from '../../../shared/hooks/useAction';
+import { useNewRecordId } from '../../../shared/hooks/useNewRecordId';
+import { t } from '../../../shared/i18n';
+import { formatCode } from '../../../shared/i18n/formatRecords';
+import { useSession } from '../../../shared/session/SessionContext';
+import { createCode, deleteCode, updateCode } from '../services/codeRequests';
+
+const codeSchema = z.object({ code: codeRule, text: nameRule, active: z.boolean() });
+
+export interface CodeFormParams {
+  list: CodeList;
+  /** The code to edit. Without it the form adds a code to `list`. */
+  code?: Code;
+  onClose: () => void;
+}
+
+interface CodeFormViewModel {
+  form: FormOf<typeof codeSchema>;
+  confirmDeletion: Action<[Code]>;
+}
+
+export function useCodeFormViewModel({ list, code, onClose }: CodeFormParams): CodeFormViewModel {
+  const session = useSession();
+  const showToast = useToast();
+  const askConfirmation = useConfirmation();
+  const newId = useNewRecordId();
+
+  const form = useSubmitForm({
+    schema: codeSchema,
+    defaultValues: { code: code?.code ?? '', text: code?.text ?? '', active: code?.active ?? true },
+    save: values =>
+      code
+        ? updateCode(session, code.id, values)
+        : createCode(session, { ...values, id: newId, list }),
+    onSaved: () => {
+      showToast(t('codes.form.saved'));
+      onClose();
+    },
+  });
+
+  const confirmDeletion = useAction(async (storedCode: Code) => {
+    const isConfirmed = await askConfirmation({
+      title: t('codes.deletion.title'),
+      message: t('codes.deletion.message', { code: formatCode(storedCode) }),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await deleteCode(session, storedCode.id);
+      showToast(t('codes.deletion.done'));
+      onClose();
+    }
+  });
+
+  return { form, confirmDeletion };
+}

@@ -1,0 +1,5 @@
+import type { FeatureScreens } from '../../shared/navigation/routes';
+import { MyWorkScreen } from './screens/MyWorkScreen';
+import { OrderFormScreen } from './screens/OrderFormScreen';
+
+export const orderScreens: FeatureScreens = { MyWork: MyWorkScreen, OrderForm: OrderFormScreen };
