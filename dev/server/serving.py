@@ -1,16 +1,14 @@
-import signal
-
 import uvicorn
 
 from dev.server.environment import HOST
+from dev.server.signals import install_exit_handlers
 
 SHUTDOWN_TIMEOUT_SECONDS = 3
 
 
 def serve_application(import_path: str, port: int) -> None:
     """Serve the ASGI application at `import_path` until SIGINT or SIGTERM."""
-    # uvicorn raises the signal again after its shutdown, and exits with 0 on KeyboardInterrupt.
-    signal.signal(signal.SIGTERM, signal.default_int_handler)
+    install_exit_handlers()
     uvicorn.run(
         import_path,
         host=HOST,
