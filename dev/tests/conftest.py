@@ -1,3 +1,5 @@
+"""No fixture here is autouse: outside the pytest rootdir it would apply to the server's tests."""
+
 import pytest
 
 from dev.demo.loader import create_demo_organisation
@@ -5,7 +7,7 @@ from tests.clients import UserClient
 from wrenchline.accounts.models import User
 
 
-@pytest.fixture(autouse=True)
+@pytest.fixture
 def media_directory(settings, tmp_path):
     settings.MEDIA_ROOT = tmp_path
 
@@ -16,7 +18,7 @@ def load_instant():
 
 
 @pytest.fixture
-def demo_organisation(db, time_machine, load_instant):
+def demo_organisation(db, media_directory, time_machine, load_instant):
     time_machine.move_to(load_instant, tick=False)
     return create_demo_organisation("example.com")
 

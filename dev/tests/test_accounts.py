@@ -7,7 +7,11 @@ from wrenchline.accounts.models import User
 from wrenchline.core.models import Organisation
 from wrenchline.objects.models import MaintenanceObject
 
-pytestmark = [pytest.mark.django_db, pytest.mark.urls("dev.server.urls")]
+pytestmark = [
+    pytest.mark.django_db,
+    pytest.mark.urls("dev.server.urls"),
+    pytest.mark.usefixtures("media_directory"),
+]
 
 
 def sign_in(email, password):
