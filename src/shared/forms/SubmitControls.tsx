@@ -7,8 +7,11 @@ export interface SubmitControlsProps {
   form: Submission;
   submitLabel: string;
   submitVariant?: ButtonProps['variant'];
+  submitIcon?: ButtonProps['icon'];
   /** A button to the left of the submit button. */
   secondaryButton?: ReactNode;
+  /** A button below the submit button. */
+  alternativeButton?: ReactNode;
 }
 
 /** The submit button, with the reason above it when submitting failed. */
@@ -16,7 +19,9 @@ export function SubmitControls({
   form,
   submitLabel,
   submitVariant,
+  submitIcon = submitVariant ? undefined : 'check',
   secondaryButton,
+  alternativeButton,
 }: SubmitControlsProps): ReactElement {
   return (
     <>
@@ -25,13 +30,14 @@ export function SubmitControls({
         {secondaryButton}
         <Button
           fill
-          icon={submitVariant ? undefined : 'check'}
+          icon={submitIcon}
           variant={submitVariant}
           label={submitLabel}
           isPending={form.isSubmitting}
           onPress={form.submit}
         />
       </Row>
+      {alternativeButton}
     </>
   );
 }

@@ -13,6 +13,7 @@ const VERBATIM = { autoCapitalize: 'none', autoCorrect: false } as const;
 export const INPUT_KINDS = {
   text: {},
   code: { autoCapitalize: 'characters', autoCorrect: false },
+  unit: VERBATIM,
   email: { ...VERBATIM, keyboardType: 'email-address', autoComplete: 'email' },
   url: { ...VERBATIM, keyboardType: 'url' },
   password: { ...VERBATIM, autoComplete: 'current-password' },
