@@ -4,3 +4,4 @@ export * from './common';
 export * from './home';
 export * from './orders';
 export * from './records';
+export * from './resources';
