@@ -1,5 +1,6 @@
 from django.urls import include, path
 
+handler400 = "wrenchline.core.errors.render_bad_request"
 handler404 = "wrenchline.core.errors.render_not_found"
 handler500 = "wrenchline.core.errors.render_server_error"
 

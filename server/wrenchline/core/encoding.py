@@ -28,9 +28,14 @@ class JsonParser(BaseParser):
         if len(body) > self.max_byte_count:
             raise PayloadTooLargeError
         try:
-            return orjson.loads(body)
+            data = orjson.loads(body)
+            # `loads` admits nesting that exceeds Python's recursion limit, and `dumps` does not.
+            orjson.dumps(data)
         except orjson.JSONDecodeError as error:
             raise ParseError(f"The request body is not valid JSON: {error}") from error
+        except orjson.JSONEncodeError as error:
+            raise ParseError("The request body is nested too deeply.") from error
+        return data
 
 
 class JsonRenderer(BaseRenderer):

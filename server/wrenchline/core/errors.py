@@ -4,7 +4,7 @@ import logging
 from collections.abc import Iterator
 from typing import Any, TypedDict
 
-from django.core.exceptions import RequestDataTooBig
+from django.core.exceptions import DisallowedHost, RequestDataTooBig
 from django.db import OperationalError
 from django.http import Http404, HttpRequest, JsonResponse
 from rest_framework import status
@@ -77,6 +77,14 @@ def handle_exception(error: Exception, context: dict[str, Any]) -> Response | No
     if retry_seconds := getattr(error, "wait", None):
         response["Retry-After"] = str(retry_seconds)
     return response
+
+
+def render_bad_request(request: HttpRequest, exception: Exception) -> JsonResponse:
+    if isinstance(exception, DisallowedHost):
+        error = APIException("The server is not set up for this address.", "host_not_allowed")
+    else:
+        error = APIException("The server could not read this request.", "bad_request")
+    return JsonResponse(build_error_body(error), status=400)
 
 
 def render_not_found(request: HttpRequest, exception: Exception) -> JsonResponse:

@@ -39,8 +39,9 @@ class RolePermission(BasePermission):
     def has_permission(self, request: Request, view: "APIView") -> bool:
         if not request.user.is_authenticated:
             return False
-        method = str(request.method)
-        if method not in view.allowed_methods:
+        method = "GET" if request.method == "HEAD" else str(request.method)
+        # Every view inherits a handler for OPTIONS, which this API does not serve.
+        if method == "OPTIONS" or method not in view.allowed_methods:
             raise MethodNotAllowed(method)
         get_organisation(request)
         action = getattr(view, "action", None) or method.lower()
