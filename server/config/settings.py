@@ -6,13 +6,18 @@ from pathlib import Path
 import environ
 from celery.schedules import crontab
 
+from config.environment import get_required_variable
+
 BASE_DIR = Path(__file__).resolve().parent.parent
 
 env = environ.Env()
 
-SECRET_KEY = env.str("SECRET_KEY")
+SECRET_KEY = get_required_variable("SECRET_KEY", "a random string of at least 50 characters")
 DEBUG = env.bool("DEBUG", default=False)
-ALLOWED_HOSTS = env.list("ALLOWED_HOSTS")
+ALLOWED_HOSTS = [
+    host.strip()
+    for host in get_required_variable("ALLOWED_HOSTS", "comma-separated host names").split(",")
+]
 PUBLIC_URL = env.str("PUBLIC_URL", default=f"https://{ALLOWED_HOSTS[0]}")
 
 INSTALLED_APPS = [
@@ -43,12 +48,26 @@ INSTALLED_APPS = [
     "wrenchline.reports",
     "wrenchline.imports",
     "wrenchline.sync",
+    "wrenchline.live",
     "wrenchline.diagnostics",
 ]
 
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
     "django.middleware.common.CommonMiddleware",
+    "django.middleware.clickjacking.XFrameOptionsMiddleware",
+]
+
+# A reverse proxy terminates TLS. uvicorn takes the scheme and client address from its
+# X-Forwarded headers if the proxy is on loopback or listed in FORWARDED_ALLOW_IPS.
+SECURE_HSTS_SECONDS = env.int("SECURE_HSTS_SECONDS", default=365 * 24 * 60 * 60)
+SECURE_HSTS_INCLUDE_SUBDOMAINS = True
+SECURE_HSTS_PRELOAD = True
+SILENCED_SYSTEM_CHECKS = [
+    # CSRF middleware: the API sets no cookie, so a forged request carries no credentials.
+    "security.W003",
+    # SECURE_SSL_REDIRECT: the proxy redirects, and health checks reach uvicorn over plain HTTP.
+    "security.W008",
 ]
 
 ROOT_URLCONF = "config.urls"
@@ -125,6 +144,18 @@ DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL", default="Wrenchline <wrenchli
 REDIS_URL = env.str("REDIS_URL", default="redis://localhost:6379/0")
 # Installations that share one Redis server need distinct prefixes.
 REDIS_KEY_PREFIX = env.str("REDIS_KEY_PREFIX", default="wrenchline")
+
+CHANNEL_LAYERS = {
+    "default": {
+        "BACKEND": "channels_redis.core.RedisChannelLayer",
+        "CONFIG": {
+            # With a `socket_timeout`, redis-py on Python 3.11 can swallow a cancellation, and the
+            # consumer then never exits. Callers set their own timeouts.
+            "hosts": [{"address": REDIS_URL, "socket_connect_timeout": 2, "socket_timeout": None}],
+            "prefix": f"{REDIS_KEY_PREFIX}:live",
+        },
+    },
+}
 
 CELERY_BROKER_URL = REDIS_URL
 CELERY_BROKER_TRANSPORT_OPTIONS = {"global_keyprefix": f"{REDIS_KEY_PREFIX}:"}

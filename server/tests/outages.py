@@ -1,6 +1,7 @@
 """Loopback ports that stand in for a service that is down."""
 
 import socket
+from copy import deepcopy
 
 import pytest
 
@@ -19,3 +20,6 @@ def unavailable_port(request):
 def redis_outage(settings, unavailable_port):
     settings.REDIS_URL = f"redis://127.0.0.1:{unavailable_port}/0"
     settings.CELERY_BROKER_URL = settings.REDIS_URL
+    layers = deepcopy(settings.CHANNEL_LAYERS)
+    layers["default"]["CONFIG"]["hosts"][0]["address"] = settings.REDIS_URL
+    settings.CHANNEL_LAYERS = layers

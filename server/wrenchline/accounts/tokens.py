@@ -7,7 +7,7 @@ from rest_framework.exceptions import AuthenticationFailed
 from rest_framework.request import Request
 from rest_framework_simplejwt.authentication import JWTAuthentication
 from rest_framework_simplejwt.exceptions import TokenError
-from rest_framework_simplejwt.tokens import RefreshToken, Token
+from rest_framework_simplejwt.tokens import AccessToken, RefreshToken, Token
 
 from wrenchline.accounts.models import User
 
@@ -39,9 +39,17 @@ def get_token_user(token: Token) -> User:
 
 def get_refresh_token_user(encoded_token: str) -> User:
     """A refresh token stays valid after use, so a refresh whose response was lost can repeat."""
+    return get_token_user(_decode_token(RefreshToken, encoded_token))
+
+
+def decode_access_token(encoded_token: str) -> Token:
+    return _decode_token(AccessToken, encoded_token)
+
+
+def _decode_token(token_class: type[Token], encoded_token: str) -> Token:
     try:
         # simplejwt annotates the encoded token as `Token`, but it is a string.
-        return get_token_user(RefreshToken(encoded_token))  # type: ignore[arg-type]
+        return token_class(encoded_token)  # type: ignore[arg-type]
     except TokenError as error:
         raise SessionEndedError from error
 

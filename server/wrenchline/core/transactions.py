@@ -11,6 +11,7 @@ from django.db import connection, transaction
 from django.db.models import QuerySet
 from django.utils import timezone
 
+from wrenchline.core.broadcast import broadcaster
 from wrenchline.core.models import Organisation, Tombstone, VersionedModel
 
 
@@ -64,6 +65,7 @@ def begin_write(
     with transaction.atomic():
         version = _increment_version(organisation.id)
         yield WriteTransaction(organisation, user_id, device_id, version, timezone.now())
+        transaction.on_commit(lambda: broadcaster.publish_change(organisation.id), robust=True)
 
 
 def _increment_version(organisation_id: UUID) -> int:
