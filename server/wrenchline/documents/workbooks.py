@@ -1,8 +1,9 @@
 """The one XLSX writer: typed columns and rows in, a workbook with one worksheet out."""
 
 import re
-from collections.abc import Iterable, Mapping, Sequence
+from collections.abc import Callable, Iterable, Mapping, Sequence
 from dataclasses import dataclass, field
+from datetime import date, datetime
 from enum import Enum, auto
 from io import BytesIO
 from itertools import chain, islice
@@ -80,21 +81,21 @@ def write_workbook(
     sheet = workbook.create_sheet(sheet_name)
     sheet.freeze_panes = "A2"
     sheet.print_title_rows = "1:1"
-    encoders = [_ColumnEncoder(sheet, column, ZoneInfo(time_zone)) for column in columns]
+    encoders = [_build_encoder(sheet, column, ZoneInfo(time_zone)) for column in columns]
 
     remaining_rows = iter(rows)
     sample_rows = list(islice(remaining_rows, WIDTH_SAMPLE_ROW_COUNT))
-    for index, encoder in enumerate(encoders):
+    for index, column in enumerate(columns):
         dimension = sheet.column_dimensions[get_column_letter(index + 1)]
-        dimension.width = encoder.compute_width(row[index] for row in sample_rows)
+        dimension.width = _compute_width(column, (row[index] for row in sample_rows))
         # Applies to cells that the user fills in later, so a typed 00042 keeps its zeros.
-        dimension.number_format = NUMBER_FORMATS[encoder.column.cell_type]
+        dimension.number_format = NUMBER_FORMATS[column.cell_type]
 
     sheet.append([_build_header_cell(sheet, column.header) for column in columns])
     row_count = 1
     for row in chain(sample_rows, remaining_rows):
         pairs = zip(encoders, row, strict=True)
-        sheet.append([encoder.encode_value(value) for encoder, value in pairs])
+        sheet.append([None if value in (None, "") else encode(value) for encode, value in pairs])
         row_count += 1
     sheet.auto_filter.ref = f"A1:{get_column_letter(len(columns))}{row_count}"
 
@@ -111,51 +112,54 @@ def _build_header_cell(sheet: Any, header: str) -> Cell:
     return cell
 
 
-class _ColumnEncoder:
-    """Converts the values of one column to what `sheet.append` takes."""
+def _compute_width(column: WorkbookColumn, values: Iterable[Any]) -> int:
+    lengths = [_get_display_length(column, value) for value in values if value not in (None, "")]
+    width = max([len(column.header) + FILTER_BUTTON_WIDTH, *lengths]) + CELL_PADDING
+    return min(max(width, MIN_COLUMN_WIDTH), MAX_COLUMN_WIDTH)
 
-    def __init__(self, sheet: Any, column: WorkbookColumn, time_zone: ZoneInfo) -> None:
-        self.column = column
-        self.time_zone = time_zone
-        # `append` writes a row at once, so one formatted cell serves the whole column.
-        self.cell = WriteOnlyCell(sheet)
-        self.cell.number_format = NUMBER_FORMATS[column.cell_type]
 
-    def encode_value(self, value: Any) -> Any:
-        if value is None or value == "":
-            return None
-        match self.column.cell_type:
-            case CellType.TEXT:
-                return self._encode_text(self.column.labels.get(value, value))
-            case CellType.NUMBER:
-                return value
-            case CellType.BOOLEAN:
-                return "Yes" if value else "No"
-            case CellType.DATETIME:
-                value = value.astimezone(self.time_zone).replace(tzinfo=None, microsecond=0)
-        self.cell.value = value
-        return self.cell
+def _get_display_length(column: WorkbookColumn, value: Any) -> int:
+    match column.cell_type:
+        case CellType.TEXT:
+            return len(column.labels.get(value, value))
+        case CellType.NUMBER:
+            return len(str(float(value)))
+    return len(NUMBER_FORMATS[column.cell_type])
 
-    def compute_width(self, values: Iterable[Any]) -> int:
-        lengths = [self._get_display_length(value) for value in values if value is not None]
-        width = max([len(self.column.header) + FILTER_BUTTON_WIDTH, *lengths]) + CELL_PADDING
-        return min(max(width, MIN_COLUMN_WIDTH), MAX_COLUMN_WIDTH)
 
-    def _get_display_length(self, value: Any) -> int:
-        match self.column.cell_type:
-            case CellType.TEXT:
-                return len(self.column.labels.get(value, value))
-            case CellType.NUMBER:
-                return len(str(float(value)))
-        return len(NUMBER_FORMATS[self.column.cell_type])
+def _build_encoder(sheet: Any, column: WorkbookColumn, time_zone: ZoneInfo) -> Callable[[Any], Any]:
+    """Return a function that converts a value of `column` to what `sheet.append` takes."""
+    # `append` writes a row at once, so one formatted cell serves the whole column.
+    cell = WriteOnlyCell(sheet)
+    cell.number_format = NUMBER_FORMATS[column.cell_type]
 
-    def _encode_text(self, text: str) -> str | Cell:
-        text = INVALID_XML_CHARACTERS.sub("", text)
+    def encode_text(value: str) -> str | Cell:
+        text = INVALID_XML_CHARACTERS.sub("", column.labels.get(value, value))
         # A plain string is written faster than a cell, and no formula or number starts this way.
         if text[:1].isalpha() and "_x" not in text:
             return text
         runs = ESCAPE_SEQUENCE_BOUNDARY.split(text)
-        self.cell.value = CellRichText(*runs) if len(runs) > 1 else text
+        cell.value = CellRichText(*runs) if len(runs) > 1 else text
         # openpyxl infers a formula from "=A1" and an error from "#N/A".
-        self.cell.data_type = "s"
-        return self.cell
+        cell.data_type = "s"
+        return cell
+
+    def encode_formatted_value(value: float | date) -> Cell:
+        cell.value = value
+        return cell
+
+    def encode_datetime(instant: datetime) -> Cell:
+        local_time = instant.astimezone(time_zone).replace(tzinfo=None, microsecond=0)
+        return encode_formatted_value(local_time)
+
+    match column.cell_type:
+        case CellType.TEXT:
+            return encode_text
+        case CellType.NUMBER:
+            return lambda number: number
+        case CellType.BOOLEAN:
+            return lambda flag: "Yes" if flag else "No"
+        case CellType.PERCENT | CellType.DATE | CellType.MONTH:
+            return encode_formatted_value
+        case CellType.DATETIME:
+            return encode_datetime
