@@ -49,7 +49,7 @@ def build_chart(table: GroupTable, totals: Group) -> Chart:
     report, period = table.report, table.grouping.period
     measure = describe_aggregate(report.chart_measure)
     groups = table.groups
-    if len(table.key_columns) > len(report.group_columns):
+    if report.unit_columns:
         # The table has a row per unit, but the chart has one point per group.
         groups = query_groups(report, table.grouping, report.group_columns, None)
     if measure.aggregate and measure.aggregate.unit_column and totals[measure.key] is None:

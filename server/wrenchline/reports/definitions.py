@@ -6,7 +6,7 @@ from datetime import date
 from typing import Any, TypeVar
 from zoneinfo import ZoneInfo
 
-from django.db.models import DateField
+from django.db.models import DateField, Func
 from django.db.models.functions import Trunc
 from rest_framework.exceptions import ValidationError
 
@@ -57,6 +57,8 @@ class Report:
     date_range: DateRange
     grouping: Grouping | None
     group_columns: Sequence[Column]
+    unit_columns: Sequence[Column]
+    """Split each group further, so that quantities in different units are not added."""
     sort: Sort | None
     chart_kind: ChartKind
     chart_measure: Column
@@ -77,8 +79,9 @@ def resolve_definition(definition: ReportTemplate, organisation: Organisation) -
         for column in (source.count_column, *columns)
         if column.aggregate and column not in group_columns
     ]
+    unit_columns = [unit for unit in _list_unit_columns(measures) if unit not in group_columns]
     if grouping:
-        sortable_columns = [*group_columns, *measures, *list_unit_columns(measures)]
+        sortable_columns = [*group_columns, *measures, *unit_columns]
     else:
         sortable_columns = [column for column in source.columns if column.is_sortable]
     chart_key = definition.chart_column or source.count_column.key
@@ -92,13 +95,14 @@ def resolve_definition(definition: ReportTemplate, organisation: Organisation) -
         date_range=date_range,
         grouping=grouping,
         group_columns=group_columns,
+        unit_columns=unit_columns,
         sort=_resolve_sort(sortable_columns, definition.sort),
         chart_kind=ChartKind(definition.chart),
         chart_measure=_find_entry(measures, chart_key, "chartColumn", "a chart value"),
     )
 
 
-def list_unit_columns(measures: Iterable[Column]) -> list[Column]:
+def _list_unit_columns(measures: Iterable[Column]) -> list[Column]:
     aggregates = [measure.aggregate for measure in measures if measure.aggregate]
     return [aggregate.unit_column for aggregate in aggregates if aggregate.unit_column]
 
@@ -165,12 +169,13 @@ def _list_group_columns(
 ) -> Sequence[Column]:
     if grouping.period is None:
         return grouping.columns
-    period_start = Trunc(
-        build_expression(date_column.selector, organisation),
-        grouping.period.value,
-        output_field=DateField(),
-        tzinfo=ZoneInfo(organisation.time_zone) if date_column.type == ValueType.DATETIME else None,
-    )
+    record_date = build_expression(date_column.selector, organisation)
+    time_zone: ZoneInfo | None = ZoneInfo(organisation.time_zone)
+    if date_column.type == ValueType.DATE:
+        # Without the cast, PostgreSQL converts each date to a `timestamptz`, which is slower.
+        record_date = Func(record_date, template="(%(expressions)s)::timestamp")
+        time_zone = None
+    period_start = Trunc(record_date, grouping.period.value, DateField(), time_zone)
     label = "Week starting" if grouping.period == Period.WEEK else grouping.label
     value_type = ValueType.MONTH if grouping.period == Period.MONTH else ValueType.DATE
     return [Column(grouping.key, label, period_start, value_type)]

@@ -13,7 +13,7 @@ from wrenchline.documents.templatetags.formats import (
     format_minutes,
 )
 from wrenchline.reports.catalogue.schema import Column, ValueType
-from wrenchline.reports.definitions import DateRange, Report
+from wrenchline.reports.definitions import Report
 
 FORMATTERS: dict[ValueType, Callable[[Any], str]] = {
     ValueType.TEXT: str,
@@ -36,13 +36,16 @@ def format_value(column: Column, value: Any) -> str:
     return column.labels[value] if column.choices else FORMATTERS[column.type](value)
 
 
-def describe_date_range(date_range: DateRange) -> str:
+def describe_date_range(report: Report) -> str:
     """Name the date field, the relative range and the dates that it resolved to."""
+    date_range = report.date_range
     start, end = format_date(date_range.start_date), format_date(date_range.end_date)
     if start and end:
         dates = f"{start} – {end}"
     elif start or end:
         dates = f"from {start}" if start else f"until {end}"
+    elif report.grouping and report.grouping.is_period:
+        dates = "All dates"
     else:
         return "All dates"
     if date_range.relative_range:

@@ -51,7 +51,7 @@ def export_pdf(table: Table) -> bytes:
     context: dict[str, Any] = {
         "criteria": [
             report.source.label,
-            describe_date_range(report.date_range),
+            describe_date_range(report),
             *describe_filters(report).values(),
         ],
         "totals": [

@@ -27,6 +27,7 @@ Row = Sequence[Any]
 # Created by this app's migration. It sorts M2 before M10, and "a" beside "A" and "Ä".
 NATURAL_COLLATION = "natural_order"
 BATCH_SIZE = 5000
+ALL_ROWS = slice(None)
 
 
 def select_records(report: Report) -> QuerySet[Any]:
@@ -51,14 +52,14 @@ def iterate_record_rows(report: Report, page: slice) -> Iterator[Row]:
     organisation = report.organisation
     default_sort = Sort(report.source.default_sort_column)
     sorts = [report.sort, default_sort] if report.sort else [default_sort]
-    rows = (
-        select_records(report)
-        .order_by(*(build_ordering(sort, organisation) for sort in sorts), "id")
-        .values_list(
-            *(build_expression(column.selector, organisation) for column in report.columns)
-        )
-    )
-    cursor = rows[page].iterator(BATCH_SIZE)
+    ordering = [build_ordering(sort, organisation) for sort in sorts]
+    records = select_records(report).order_by(*ordering, "id")
+    if page != ALL_ROWS:
+        # Finding the page first limits the joins and subqueries of the columns to its records.
+        page_ids = list(records.values_list("id", flat=True)[page])
+        records = records.filter(id__in=page_ids)
+    expressions = [build_expression(column.selector, organisation) for column in report.columns]
+    cursor = records.values_list(*expressions).iterator(BATCH_SIZE)
     while batch := list(islice(cursor, BATCH_SIZE)):
         yield from _convert_batch(report.columns, batch)
 

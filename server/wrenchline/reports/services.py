@@ -33,7 +33,7 @@ def run_report(report: Report, *, limit: int, offset: int) -> dict[str, Any]:
     rows = table.iterate_rows(slice(offset, offset + limit))
     return {
         "title": report.title,
-        "date_range_label": describe_date_range(report.date_range),
+        "date_range_label": describe_date_range(report),
         "filter_labels": describe_filters(report),
         "columns": table.columns,
         "rows": [dict(zip(column_keys, row, strict=True)) for row in rows],

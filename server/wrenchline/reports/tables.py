@@ -6,11 +6,9 @@ from typing import Any
 
 from wrenchline.reports.aggregates import query_totals
 from wrenchline.reports.catalogue.schema import Column, Grouping
-from wrenchline.reports.definitions import Report, list_unit_columns
+from wrenchline.reports.definitions import Report
 from wrenchline.reports.groups import query_groups
-from wrenchline.reports.records import Row, iterate_record_rows, select_records
-
-ALL_ROWS = slice(None)
+from wrenchline.reports.records import ALL_ROWS, Row, iterate_record_rows, select_records
 
 
 class RecordTable:
@@ -35,14 +33,13 @@ class GroupTable:
     def __init__(self, report: Report, grouping: Grouping) -> None:
         self.report = report
         self.grouping = grouping
-        self.key_columns = list(
-            dict.fromkeys([*report.group_columns, *list_unit_columns(report.measures)])
-        )
         self.columns: Sequence[Column] = [
-            *self.key_columns,
+            *report.group_columns,
             *map(describe_aggregate, report.measures),
+            *report.unit_columns,
         ]
-        self.groups = query_groups(report, grouping, self.key_columns, report.sort)
+        key_columns = [*report.group_columns, *report.unit_columns]
+        self.groups = query_groups(report, grouping, key_columns, report.sort)
         self.row_count = len(self.groups)
 
     def iterate_rows(self, page: slice = ALL_ROWS) -> Iterable[Row]:

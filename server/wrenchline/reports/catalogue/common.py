@@ -9,7 +9,7 @@ from django.db.models.expressions import Combinable
 from django.db.models.functions import Coalesce
 
 from wrenchline.codes.models import CodeList
-from wrenchline.objects.models import ObjectType
+from wrenchline.objects.models import MaintenanceObject, ObjectType
 from wrenchline.objects.tree import get_location_paths
 from wrenchline.reports.catalogue.schema import (
     Aggregate,
@@ -71,8 +71,10 @@ def build_location_filter(object_id: Selector) -> Filter:
 
 
 def _list_location_paths(object_ids: Sequence[UUID]) -> list[str]:
-    paths = get_location_paths(set(object_ids))
-    return [paths[object_id] for object_id in object_ids]
+    # An object can be deleted while a long export is still being written.
+    stored_objects = MaintenanceObject.objects.filter(id__in=object_ids)
+    paths = get_location_paths(list(stored_objects.values_list("id", flat=True)))
+    return [paths.get(object_id, "") for object_id in object_ids]
 
 
 @dataclass(frozen=True)

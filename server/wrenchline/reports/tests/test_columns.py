@@ -1,6 +1,9 @@
+import uuid
+
 import pytest
 
 from tests.factories import CodeFactory, PlanFactory
+from wrenchline.reports.catalogue.common import build_location_path_column
 
 
 def test_location_path_names_the_ancestors(create_object, create_order, list_rows):
@@ -8,6 +11,12 @@ def test_location_path_names_the_ancestors(create_object, create_order, list_row
     create_order(object=create_object(parent=hall))
 
     assert list_rows("orders", ["locationPath"]) == [("North Works › Hall A",)]
+
+
+def test_object_deleted_during_an_export_has_no_location_path(db):
+    column = build_location_path_column("id")
+
+    assert column.convert_values([uuid.uuid4()]) == [""]
 
 
 def test_assignee_is_shown_by_name(technician, create_order, list_rows):

@@ -106,6 +106,10 @@ def test_record_without_the_date_belongs_to_no_period(create_order, run_report):
     assert (result["rows"], result["totals"]) == ([], {"count": 0})
 
 
+def test_date_field_of_the_periods_is_named_without_a_range(run_report):
+    assert run_report("orders", groupBy="month")["dateRangeLabel"] == "Due date: All dates"
+
+
 def test_too_many_periods_are_refused_with_advice(planner_client):
     date_range = {"startDate": "1900-01-01", "endDate": "2999-12-31"}
     definition = {"source": "orders", "columns": [], "groupBy": "day", "dateRange": date_range}
@@ -155,7 +159,7 @@ def test_group_has_one_row_per_unit(create_part, list_rows):
 
     rows = list_rows("resources", ["quantity"], groupBy="month")
 
-    assert rows == [("2027-03-01", "l", 2, "0.300000"), ("2027-03-01", "pcs", 1, "4.000000")]
+    assert rows == [("2027-03-01", 2, "0.300000", "l"), ("2027-03-01", 1, "4.000000", "pcs")]
 
 
 @pytest.mark.parametrize("group_by", [None, "part", "unit"])

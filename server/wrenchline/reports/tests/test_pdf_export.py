@@ -93,6 +93,14 @@ def test_user_text_stays_text_in_filter_chart_and_table(create_order, export_rep
     assert extract_text(response.content).count(text) == 3
 
 
+def test_cell_taller_than_a_page_is_not_truncated(create_object, export_report):
+    create_object(notes="valve\n" * 200)
+
+    response = export_report("pdf", "objects", ["code", "notes"])
+
+    assert extract_text(response.content).count("valve") == 200
+
+
 def test_more_than_2000_rows_are_refused_with_advice(organisation, export_report):
     create_objects(organisation, 2001)
 
