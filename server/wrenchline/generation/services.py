@@ -2,20 +2,22 @@
 
 from collections import defaultdict
 from datetime import date
-from uuid import UUID
+from uuid import UUID, uuid4
 
-from django.db.models import DateField, Exists, ExpressionWrapper, F, OuterRef, QuerySet, Value
+from django.db.models import QuerySet
 
 from wrenchline.accounts.models import User
 from wrenchline.core.locks import try_advisory_lock
 from wrenchline.core.models import Organisation
 from wrenchline.core.transactions import WriteTransaction, begin_write
 from wrenchline.delivery.services import dispatch_pending_emails
+from wrenchline.generation.bulk_writes import advance_plans, insert_orders
 from wrenchline.orders.models import UNFINISHED_STATUSES, EmailStatus, WorkOrder
 from wrenchline.orders.services import get_next_order_number
 from wrenchline.orders.steps import Reading, build_step_results
 from wrenchline.plans.models import (
     EMAIL_OUTPUTS,
+    GENERATION_DAY,
     PRINT_OUTPUTS,
     MaintenancePlan,
     select_generating_plans,
@@ -45,12 +47,15 @@ def generate_orders(organisation: Organisation) -> int:
 
 def _select_due_plans(organisation: Organisation, today: date) -> QuerySet[MaintenancePlan]:
     unfinished_orders = WorkOrder.objects.filter(
-        plan=OuterRef("id"), status__in=UNFINISHED_STATUSES
+        organisation=organisation, plan__isnull=False, status__in=UNFINISHED_STATUSES
     )
-    end_of_lead_time = ExpressionWrapper(Value(today) + F("lead_days"), DateField())
+    # PostgreSQL hashes a NOT IN subquery. NOT EXISTS becomes a quadratic nested loop while the
+    # table statistics do not yet include the orders of the previous batches.
     return (
         select_generating_plans(organisation)
-        .filter(~Exists(unfinished_orders), next_due__lte=end_of_lead_time)
+        .alias(generation_day=GENERATION_DAY)
+        .filter(generation_day__lte=today)
+        .exclude(id__in=unfinished_orders.values("plan_id"))
         .order_by("next_due", "id")
     )
 
@@ -59,45 +64,35 @@ def _generate_batch(write: WriteTransaction, plans: list[MaintenancePlan], today
     readings_by_plan = _load_previous_readings(plans)
     active_users = User.objects.filter(organisation=write.organisation, active=True)
     active_user_ids = set(active_users.values_list("id", flat=True))
-    orders = []
+    order_rows = []
+    next_due_by_plan = {}
     for number, plan in enumerate(plans, start=get_next_order_number(write)):
         advance = compute_advance(plan, plan.next_due, today)
         has_active_assignee = plan.default_assignee_id in active_user_ids
-        orders.append(
-            WorkOrder(
-                organisation=write.organisation,
-                version=write.version,
-                number=number,
-                object_id=plan.object_id,
-                plan=plan,
-                title=plan.title,
-                kind=plan.kind,
-                is_calibration=plan.is_calibration,
-                due_date=plan.next_due,
-                skipped_cycle_count=advance.skipped_cycle_count,
-                assignee_id=plan.default_assignee_id if has_active_assignee else None,
-                step_results=build_step_results(plan.steps, readings_by_plan[plan.id]),
-                created_at=write.now,
-                recipient_group_id=plan.recipient_group_id,
-                email_status=(
-                    EmailStatus.PENDING if plan.output in EMAIL_OUTPUTS else EmailStatus.NONE
-                ),
-                printer_id=plan.printer_id,
-                to_print=plan.output in PRINT_OUTPUTS,
-            )
+        sends_email = plan.output in EMAIL_OUTPUTS
+        order_rows.append(
+            {
+                "id": uuid4(),
+                "number": number,
+                "object_id": plan.object_id,
+                "plan_id": plan.id,
+                "title": plan.title,
+                "kind": plan.kind,
+                "is_calibration": plan.is_calibration,
+                "due_date": plan.next_due,
+                "skipped_cycle_count": advance.skipped_cycle_count,
+                "assignee_id": plan.default_assignee_id if has_active_assignee else None,
+                "step_results": build_step_results(plan.steps, readings_by_plan[plan.id]),
+                "recipient_group_id": plan.recipient_group_id,
+                "email_status": EmailStatus.PENDING if sends_email else EmailStatus.NONE,
+                "printer_id": plan.printer_id,
+                "to_print": plan.output in PRINT_OUTPUTS,
+            }
         )
-        plan.last_generated = plan.next_due
-        plan.next_due = advance.next_due
-        plan.version = write.version
-    WorkOrder.objects.bulk_create(orders)
-    # An upsert stores per-row values about three times faster than `bulk_update`.
-    MaintenancePlan.objects.bulk_create(
-        plans,
-        update_conflicts=True,
-        unique_fields=["id"],
-        update_fields=["last_generated", "next_due", "version"],
-    )
-    return len(orders)
+        next_due_by_plan[plan.id] = advance.next_due
+    insert_orders(write, order_rows)
+    advance_plans(write, next_due_by_plan)
+    return len(order_rows)
 
 
 def _load_previous_readings(plans: list[MaintenancePlan]) -> dict[UUID, dict[str, Reading]]:

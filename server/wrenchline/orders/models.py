@@ -103,6 +103,11 @@ class WorkOrder(CodedModel):
             models.Index(
                 fields=["organisation", "received_at", "number"], name="order_by_received_at"
             ),
+            models.Index(
+                fields=["organisation", "number"],
+                condition=models.Q(email_status=EmailStatus.PENDING),
+                name="order_with_pending_email",
+            ),
         ]
         constraints = [
             models.UniqueConstraint(fields=["organisation", "number"], name="order_number_unique"),

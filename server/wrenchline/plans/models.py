@@ -38,6 +38,11 @@ class PlanOutput(models.TextChoices):
 EMAIL_OUTPUTS = (PlanOutput.EMAIL, PlanOutput.BOTH)
 PRINT_OUTPUTS = (PlanOutput.PRINT, PlanOutput.BOTH)
 
+# The first day on which a plan generates the order for `next_due`.
+GENERATION_DAY = models.ExpressionWrapper(
+    models.F("next_due") - models.F("lead_days"), models.DateField()
+)
+
 
 class MaintenancePlan(VersionedModel):
     table_name = "plans"
@@ -77,6 +82,10 @@ class MaintenancePlan(VersionedModel):
     certificate_date = models.DateField(null=True, blank=True)
 
     class Meta(VersionedModel.Meta):
+        indexes = [
+            *VersionedModel.Meta.indexes,
+            models.Index("organisation", GENERATION_DAY, name="plan_by_generation_day"),
+        ]
         constraints = [
             models.CheckConstraint(
                 condition=models.Q(interval_value__range=(1, MAX_INTERVAL_VALUE)),

@@ -8,7 +8,22 @@ from django.template.defaultfilters import pluralize
 from django.utils import dateformat
 
 from wrenchline.plans.models import MaintenancePlan, ScheduleBasis
-from wrenchline.plans.recurrence import MONTHS_PER_UNIT, Recurrence
+from wrenchline.plans.recurrence import Recurrence
+
+MIN_MONTH_LENGTH = 28
+
+
+class ScheduleRow(NamedTuple):
+    """The columns of a plan that determine its due dates. It loads faster than a model."""
+
+    start_date: date
+    interval_value: int
+    interval_unit: str
+    schedule_basis: str
+    next_due: date
+
+
+Schedule = MaintenancePlan | ScheduleRow
 
 
 class Advance(NamedTuple):
@@ -16,11 +31,11 @@ class Advance(NamedTuple):
     skipped_cycle_count: int
 
 
-def add_interval(plan: MaintenancePlan, day: date) -> date:
+def add_interval(plan: Schedule, day: date) -> date:
     return Recurrence(day, plan.interval_value, plan.interval_unit).get_occurrence(1)
 
 
-def compute_advance(plan: MaintenancePlan, due_date: date, today: date) -> Advance:
+def compute_advance(plan: Schedule, due_date: date, today: date) -> Advance:
     """Return where `plan` continues once its order for `due_date` is generated on `today`."""
     recurrence = _build_recurrence(plan, due_date)
     following_index = recurrence.find_index_after(due_date)
@@ -28,21 +43,17 @@ def compute_advance(plan: MaintenancePlan, due_date: date, today: date) -> Advan
     return Advance(recurrence.get_occurrence(next_index), next_index - following_index)
 
 
-def iterate_due_dates(
-    plan: MaintenancePlan, today: date, first_day: date = date.min
-) -> Iterator[date]:
+def iterate_due_dates(plan: Schedule, today: date, first_day: date = date.min) -> Iterator[date]:
     """Yield the due dates, from `first_day` on, of future orders if each is completed on time."""
     if plan.next_due >= first_day:
         yield plan.next_due
     due_date = compute_advance(plan, plan.next_due, today).next_due
-    if _follows_completion(plan) and plan.interval_unit in MONTHS_PER_UNIT:
-        # Each date depends on the one before: Jan 31 gives Feb 28, which gives Mar 28.
-        while True:
-            if due_date >= first_day:
-                yield due_date
-            due_date = add_interval(plan, due_date)
-    else:
-        yield from _build_recurrence(plan, due_date).iterate_occurrences(max(due_date, first_day))
+    # Counted from completion, a clamped day persists: Jan 31 gives Feb 28, which gives Mar 28.
+    while _follows_completion(plan) and due_date.day > MIN_MONTH_LENGTH:
+        if due_date >= first_day:
+            yield due_date
+        due_date = add_interval(plan, due_date)
+    yield from _build_recurrence(plan, due_date).iterate_occurrences(max(due_date, first_day))
 
 
 def compute_next_due(plan: MaintenancePlan, changes: dict[str, Any], today: date) -> date:
@@ -80,10 +91,10 @@ def describe_schedule(plan: MaintenancePlan) -> str:
     return ", ".join(parts)
 
 
-def _build_recurrence(plan: MaintenancePlan, due_date: date) -> Recurrence:
+def _build_recurrence(plan: Schedule, due_date: date) -> Recurrence:
     anchor = due_date if _follows_completion(plan) else plan.start_date
     return Recurrence(anchor, plan.interval_value, plan.interval_unit)
 
 
-def _follows_completion(plan: MaintenancePlan) -> bool:
+def _follows_completion(plan: Schedule) -> bool:
     return plan.schedule_basis == ScheduleBasis.COMPLETION_DATE

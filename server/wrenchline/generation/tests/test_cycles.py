@@ -4,7 +4,7 @@ from datetime import date
 
 import pytest
 
-from tests.factories import PlanFactory
+from tests.factories import OrderFactory, PlanFactory
 from wrenchline.generation.services import generate_orders
 from wrenchline.orders.models import WorkOrder
 from wrenchline.orders.tests.workflow import cancel_order, complete_order
@@ -81,6 +81,12 @@ def test_unfinished_order_blocks_the_next_one(weekly_plan, generate_on, status):
     generate_on("2027-03-24")
 
     assert (list_due_dates(), get_next_due()) == (["2027-03-01"], "2027-03-08")
+
+
+def test_unfinished_order_without_a_plan_blocks_nothing(organisation, weekly_plan, generate_on):
+    OrderFactory(organisation=organisation, object=weekly_plan.object)
+
+    assert generate_on("2027-03-01") == 1
 
 
 def test_lead_time_longer_than_the_interval_gives_one_order(organisation, generate_on):

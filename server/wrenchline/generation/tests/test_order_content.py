@@ -37,6 +37,17 @@ def test_order_takes_object_title_and_kind(organisation):
     assert (order.title, order.kind) == ("Leak test", "inspection")
 
 
+@pytest.mark.parametrize(
+    "text", ["\\N", "\\.", "tab\tand\nnewline", '1/2" valve, 5%s', "Насос 冷却泵"]
+)
+def test_special_characters_are_copied_unchanged(organisation, text):
+    PlanFactory(organisation=organisation, title=text, steps=[{**OIL_STEP, "text": text}])
+
+    order = generate_order(organisation)
+
+    assert (order.title, order.step_results[0]["text"]) == (text, text)
+
+
 def test_order_is_assigned_to_the_default_assignee(organisation, technician):
     PlanFactory(organisation=organisation, default_assignee=technician)
 
