@@ -39,5 +39,11 @@ class Event(CodedModel):
     )
     void_reason = models.TextField(blank=True, editable=False)
 
+    class Meta(CodedModel.Meta):
+        indexes = [
+            *CodedModel.Meta.indexes,
+            models.Index(fields=["organisation", "occurred_at"], name="event_by_occurred_at"),
+        ]
+
     def __str__(self) -> str:
         return f"{self.type} at {self.occurred_at}"

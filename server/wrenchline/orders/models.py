@@ -108,6 +108,13 @@ class WorkOrder(CodedModel):
                 condition=models.Q(email_status=EmailStatus.PENDING),
                 name="order_with_pending_email",
             ),
+            # With the included columns, a default report by period reads only this index.
+            models.Index(
+                fields=["organisation", "due_date"],
+                include=["status", "has_failed_step"],
+                name="order_by_due_date",
+            ),
+            models.Index(fields=["organisation", "completed_at"], name="order_by_completed_at"),
         ]
         constraints = [
             models.UniqueConstraint(fields=["organisation", "number"], name="order_number_unique"),
