@@ -1,4 +1,5 @@
 /** The screens of a signed-in member. Each feature adds one line. */
 export { codeScreens } from '../features/codes';
 export { homeScreens } from '../features/home';
+export { orderDetailScreens } from '../features/orderDetail';
 export { orderScreens } from '../features/orders';

@@ -30,6 +30,7 @@ export * from './fields/SearchField';
 export * from './fields/TextField';
 export * from './layout/BottomBar';
 export * from './layout/Card';
+export * from './layout/DetailContent';
 export * from './layout/FlatHeader';
 export * from './layout/Flex';
 export * from './layout/GradientHeader';

@@ -35,6 +35,12 @@ export function formatInstant(instant: string): string {
   return isYesterday(date) ? t('dates.yesterdayAt', { time }) : `${formatDay(instant)}, ${time}`;
 }
 
+/** "09:20" today, and otherwise "5 Jan". */
+export function formatTimeOrDay(instant: string): string {
+  const date = parseISO(instant);
+  return isToday(date) ? format(date, 'HH:mm') : formatDay(instant);
+}
+
 /** "3 days overdue", "Due today" or "Due Thu 21 Jan" */
 export function formatDueDate(dueDate: string, today: string): string {
   const dayCount = countDaysBetween(today, dueDate);

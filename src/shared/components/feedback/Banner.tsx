@@ -8,13 +8,14 @@ import { TextButton } from '../controls/TextButton';
 import { Column, Row } from '../layout/Flex';
 
 interface Props {
+  title?: string;
   message: string;
   tone?: Tone;
   icon?: IconName;
   action?: { label: string; onPress: () => void };
 }
 
-export function Banner({ message, tone = 'neutral', icon, action }: Props): ReactElement {
+export function Banner({ title, message, tone = 'neutral', icon, action }: Props): ReactElement {
   const backgroundColor = useTheme().tones[tone].tint;
   const isAlert = tone === 'danger';
   return (
@@ -28,6 +29,11 @@ export function Banner({ message, tone = 'neutral', icon, action }: Props): Reac
         color={tone}
       />
       <Column fill>
+        {!!title && (
+          <Typography variant="label" color={tone}>
+            {title}
+          </Typography>
+        )}
         <Typography variant="caption" color={tone}>
           {message}
         </Typography>

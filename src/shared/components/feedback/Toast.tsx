@@ -16,12 +16,18 @@ import { Icon, type IconName } from '../base/Icon';
 import { Typography } from '../base/Typography';
 import { FLOATING_BUTTON_CLEARANCE } from '../controls/FloatingButton';
 
-type ToastKind = 'success' | 'notice' | 'error';
+type ToastKind = 'success' | 'progress' | 'notice' | 'error';
 type ShowToast = (message: string, kind?: ToastKind) => void;
 
-const DURATIONS_MS: Record<ToastKind, number> = { success: 2500, notice: 6000, error: 6000 };
+const DURATIONS_MS: Record<ToastKind, number> = {
+  success: 2500,
+  progress: 1500,
+  notice: 6000,
+  error: 6000,
+};
 const ICONS: Record<ToastKind, IconName> = {
   success: 'check-circle-outline',
+  progress: 'timer-sand',
   notice: 'information-outline',
   error: 'alert-circle-outline',
 };

@@ -49,14 +49,20 @@ export function TouchableCard({ style, ...props }: TouchableProps): ReactElement
   return <Touchable style={[styles.surface, styles.padded, style]} {...props} />;
 }
 
+interface RowCardProps extends CardProps {
+  /** Shown between the heading and the first row. */
+  summary?: ReactNode;
+}
+
 /** A card whose children are full-width rows, with a line between each two. */
-export function RowCard({ style, children, ...heading }: CardProps): ReactElement {
+export function RowCard({ style, summary, children, ...heading }: RowCardProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={[styles.surface, style]}>
       {heading.title !== undefined && (
         <View style={styles.rowCardHeading}>
           <CardHeading {...heading} />
+          {summary}
         </View>
       )}
       {Children.map(Children.toArray(children), (child, index) => (
@@ -92,7 +98,12 @@ const useStyles = createStyles(({ colors }) => ({
     boxShadow: shadows.card,
   },
   padded: { gap: spacing.md, padding: spacing.md },
-  rowCardHeading: { paddingHorizontal: spacing.md, paddingTop: spacing.md },
+  rowCardHeading: {
+    gap: spacing.sm,
+    paddingBottom: spacing.xs,
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.md,
+  },
   separated: { borderTopWidth: 1, borderColor: colors.border },
   segment: {
     overflow: 'hidden',

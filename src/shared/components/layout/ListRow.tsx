@@ -17,6 +17,8 @@ export interface ListRowProps extends Omit<TouchableProps, 'children'> {
   leading?: ReactNode;
   trailing?: ReactNode;
   hasChevron?: boolean;
+  /** Lifts the limit of three lines, for text that the user can read nowhere else. */
+  isTextComplete?: boolean;
   /** Shown below the subtitle. */
   children?: ReactNode;
 }
@@ -29,20 +31,22 @@ export function ListRow({
   leading,
   trailing,
   hasChevron = false,
+  isTextComplete = false,
   children,
   style,
   ...touchableProps
 }: ListRowProps): ReactElement {
+  const maxLineCount = isTextComplete ? undefined : 3;
   const content = (
     <>
       {leading}
       {icon && <IconTile icon={icon} tone={iconTone} />}
       <Column fill style={styles.text}>
-        <Typography variant="bodyStrong" numberOfLines={3}>
+        <Typography variant="bodyStrong" numberOfLines={maxLineCount}>
           {title}
         </Typography>
         {!!subtitle && (
-          <Typography variant="caption" color="textSecondary" numberOfLines={3}>
+          <Typography variant="caption" color="textSecondary" numberOfLines={maxLineCount}>
             {subtitle}
           </Typography>
         )}

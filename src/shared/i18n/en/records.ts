@@ -47,6 +47,7 @@ export const records = {
     sendFailed: 'Send failed – retry',
     waiting: 'Waiting to sync',
   },
+  notOnPhone: 'This phone keeps the last 90 days. Older records are on the server.',
   numberPending: 'Number pending',
   stepProgress: '{{markedCount}} of {{stepCount}} steps marked',
   object: 'Object',

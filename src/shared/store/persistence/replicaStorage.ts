@@ -9,7 +9,7 @@ export const REPLICA_PREFIX = 'replica/';
 const METADATA_KEY = `${REPLICA_PREFIX}metadata`;
 const SHARD_COUNT = 64;
 const ALL_SHARD_INDEXES = [...Array(SHARD_COUNT).keys()];
-const HISTORY_WINDOW_MS = 90 * 24 * 60 * 60 * 1000;
+export const HISTORY_WINDOW_MS = 90 * 24 * 60 * 60 * 1000;
 
 type Metadata = Omit<ReplicaState, 'tables'>;
 type Row = RowOf<TableName>;

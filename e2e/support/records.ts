@@ -1,0 +1,23 @@
+/** Creates records for a test through the administrator's API connection. */
+import type { TestOrganisation } from './api';
+
+export function createMachine({ api }: TestOrganisation, values = {}) {
+  return api.post('/objects', { code: 'M1', name: 'Screw compressor', type: 'machine', ...values });
+}
+
+/** Creates the unassigned order "Inspect compressor" with two steps, and the feedback code "OK". */
+export async function createInspectionOrder(organisation: TestOrganisation, values = {}) {
+  const machine = await createMachine(organisation);
+  await organisation.api.post('/codes', {
+    list: 'feedback',
+    code: 'OK',
+    text: 'Completed as planned',
+  });
+  return organisation.api.post('/orders', {
+    objectId: machine.id,
+    title: 'Inspect compressor',
+    dueDate: '2027-01-29',
+    steps: [{ text: 'Check oil level' }, { text: 'Drain condensate' }],
+    ...values,
+  });
+}
