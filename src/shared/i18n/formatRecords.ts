@@ -1,4 +1,4 @@
-import type { Code, MaintenanceObject, MaintenancePlan, WorkOrder } from '../api/types';
+import type { Code, EventType, MaintenanceObject, MaintenancePlan, WorkOrder } from '../api/types';
 import { t } from '.';
 
 /** Joins the parts that are present: "CMP-01 · Machine". */
@@ -13,6 +13,12 @@ export function formatPath(objects: readonly MaintenanceObject[]): string {
 
 export function formatOrderNumber({ number }: Pick<WorkOrder, 'number'>): string {
   return number === null ? t('records.numberPending') : `#${number}`;
+}
+
+/** "Fault on Screw compressor", or only "Fault" without an object. */
+export function formatEventTitle(type: EventType, object: MaintenanceObject | undefined): string {
+  const typeLabel = t(`records.eventTypes.${type}`);
+  return object ? t('events.typeOnObject', { type: typeLabel, object: object.name }) : typeLabel;
 }
 
 export function formatCode({ code, text }: Code): string {

@@ -49,6 +49,8 @@ export type RouteParams = {
       }
     | undefined;
   EventDetail: { eventId: string };
+  /** Edits an event that the server rejected, and sends it again. */
+  EventCorrection: { eventId: string };
 
   Reports: undefined;
   /** Opens a template or a starter report, or without either a new report. */

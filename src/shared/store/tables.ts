@@ -44,3 +44,11 @@ export function applyRecordChanges(
   }
   return nextTables;
 }
+
+/** Returns `id`, or null if `table` has no such row. */
+export function keepExistingId(
+  table: Tables[TableName],
+  id: string | null | undefined,
+): string | null {
+  return id && table.has(id) ? id : null;
+}

@@ -1,0 +1,80 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { useToast } from '../../../shared/components';
+import { describeLimitFault, useFaultOffer } from '../../../shared/components/resources';
+import { isOutOfLimit } from '../../../shared/domain/decimals';
+import { useSubmitForm } from '../../../shared/forms';
+import { t } from '../../../shared/i18n';
+import { useAppNavigation } from '../../../shared/navigation/routes';
+import { useSession } from '../../../shared/session/SessionContext';
+import { useRecord } from '../../../shared/store/hooks';
+import { enqueueOperations } from '../../../shared/sync/queueActions';
+import {
+  buildEventOperations,
+  type EventDraft,
+  type EventForm,
+  eventSchema,
+  type EventValues,
+} from '../domain/eventForm';
+import { useEventDrafts } from './useEventDrafts';
+
+interface EventEntryViewModel {
+  form: EventForm;
+  objectCode: string | undefined;
+  discardDraft: () => void;
+}
+
+function useDraftAutosave({ subscribe }: EventForm): void {
+  const { saveDraft } = useEventDrafts();
+  // The store freezes what it is given, and the form goes on mutating `values`.
+  const saveCopy = useEffectEvent((values: EventDraft) =>
+    saveDraft(JSON.parse(JSON.stringify(values)) as EventDraft),
+  );
+  useEffect(
+    () => subscribe({ formState: { values: true }, callback: ({ values }) => saveCopy(values) }),
+    [subscribe],
+  );
+}
+
+export function useEventEntryViewModel(initialDraft: EventDraft): EventEntryViewModel {
+  const session = useSession();
+  const navigation = useAppNavigation();
+  const showToast = useToast();
+  const { offerFaultEntry } = useFaultOffer();
+  const { removeDraft } = useEventDrafts();
+
+  function offerFaultForReadings({ type, objectId, workOrderId, resources }: EventValues): void {
+    const findings = resources
+      .map(resource => resource.values)
+      .filter(values => values.kind === 'measurement')
+      .filter(measurement => isOutOfLimit(measurement.measuredValue, measurement))
+      .map(describeLimitFault);
+    if (type !== 'fault' && findings.length > 0) {
+      offerFaultEntry({
+        objectId,
+        workOrderId: workOrderId ?? undefined,
+        description: findings.join('\n'),
+      });
+    }
+  }
+
+  const form = useSubmitForm({
+    schema: eventSchema,
+    defaultValues: initialDraft,
+    save: async values => {
+      await enqueueOperations(session, buildEventOperations(values));
+      return values;
+    },
+    onSaved: values => {
+      removeDraft(values.id);
+      showToast(t('events.form.saved'));
+      navigation.goBack();
+      offerFaultForReadings(values);
+    },
+  });
+  useDraftAutosave(form);
+
+  const object = useRecord('objects', useWatch({ control: form.control, name: 'objectId' }));
+  return { form, objectCode: object?.code, discardDraft: () => removeDraft(initialDraft.id) };
+}

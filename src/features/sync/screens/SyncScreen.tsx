@@ -1,0 +1,63 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { EmptyState, RecordList, Screen, Typography } from '../../../shared/components';
+import { t } from '../../../shared/i18n';
+import { useAppSelector } from '../../../shared/store/hooks';
+import type { Rejection } from '../../../shared/sync/rejections';
+import { spacing } from '../../../shared/theme';
+import { ConflictCard } from '../components/ConflictCard';
+import { RejectionCard } from '../components/RejectionCard';
+import { RejectionEditSheet } from '../components/RejectionEditSheet';
+import { SyncHeader } from '../components/SyncHeader';
+import { WaitingEntryRow } from '../components/WaitingRows';
+import { selectSyncItems, type SyncItem } from '../viewmodels/syncItems';
+
+export function SyncScreen(): ReactElement {
+  const items = useAppSelector(selectSyncItems);
+  const [editedRejection, setEditedRejection] = useState<Rejection | null>(null);
+
+  function renderItem({ item }: { item: SyncItem }): ReactElement {
+    switch (item.type) {
+      case 'heading':
+        return (
+          <Typography role="heading" variant="heading" style={styles.heading}>
+            {item.title}
+          </Typography>
+        );
+      case 'rejection':
+        return <RejectionCard rejection={item.rejection} onEdit={setEditedRejection} />;
+      case 'conflict':
+        return <ConflictCard conflict={item.conflict} />;
+      case 'waitingEntry':
+        return <WaitingEntryRow entry={item.entry} position={item.position} />;
+    }
+  }
+
+  return (
+    <Screen>
+      <SyncHeader />
+      <RecordList
+        itemShape="row"
+        data={items}
+        getItemType={item => item.type}
+        renderItem={renderItem}
+        emptyState={
+          <EmptyState
+            icon="cloud-check-outline"
+            tone="success"
+            title={t('sync.empty.title')}
+            message={t('sync.empty.message')}
+          />
+        }
+      />
+      {editedRejection && (
+        <RejectionEditSheet rejection={editedRejection} onClose={() => setEditedRejection(null)} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingTop: spacing.xs, paddingBottom: spacing.md },
+});
