@@ -164,6 +164,10 @@ CELERY_TASK_IGNORE_RESULT = True
 CELERY_TASK_PUBLISH_RETRY = False
 CELERY_WORKER_ENABLE_REMOTE_CONTROL = False
 CELERY_BEAT_SCHEDULE = {
+    "delete-expired-operation-results": {
+        "task": "wrenchline.sync.tasks.delete_expired_results",
+        "schedule": crontab(hour=3, minute=40),
+    },
     # Hourly, so that every time zone is served soon after its midnight.
     "generate-orders": {
         "task": "wrenchline.generation.tasks.generate_all_orders",
