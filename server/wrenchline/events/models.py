@@ -43,6 +43,7 @@ class Event(CodedModel):
         indexes = [
             *CodedModel.Meta.indexes,
             models.Index(fields=["organisation", "occurred_at"], name="event_by_occurred_at"),
+            models.Index(fields=["organisation", "received_at"], name="event_by_received_at"),
         ]
 
     def __str__(self) -> str:

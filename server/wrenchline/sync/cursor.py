@@ -1,7 +1,8 @@
-from dataclasses import astuple, dataclass
+from dataclasses import astuple, dataclass, replace
 from typing import Self
 from uuid import UUID
 
+from django.db.models import Q
 from rest_framework.exceptions import ValidationError
 
 MIN_ID = UUID(int=0)
@@ -29,3 +30,16 @@ class Cursor:
 
     def __str__(self) -> str:
         return ".".join(map(str, astuple(self)))
+
+    @property
+    def is_in_first_sync(self) -> bool:
+        return (self.version, self.record_id) < (self.initial_version, MAX_ID)
+
+    def advance_to(self, version: int, record_id: UUID = MAX_ID) -> Self:
+        return replace(self, version=version, record_id=record_id)
+
+    def match_rows_after(self) -> Q:
+        return Q(version__gte=self.version) & ~Q(version=self.version, id__lte=self.record_id)
+
+    def match_rows_up_to(self) -> Q:
+        return Q(version__lte=self.version) & ~Q(version=self.version, id__gt=self.record_id)

@@ -2,7 +2,6 @@
 
 from collections.abc import Callable
 from dataclasses import dataclass
-from datetime import datetime, timedelta
 from typing import Any
 
 from django.db.models import Q
@@ -11,12 +10,11 @@ from wrenchline.accounts.models import User
 from wrenchline.accounts.serializers import UserSerializer, redact_user
 from wrenchline.attachments.serializers import AttachmentSerializer
 from wrenchline.codes.serializers import CodeSerializer
-from wrenchline.core.models import VersionedModel
+from wrenchline.core.models import Organisation, VersionedModel
 from wrenchline.core.roles import ALL_ROLES, PLANNING_ROLES, Role
 from wrenchline.core.serializers import RecordSerializer
 from wrenchline.events.serializers import EventSerializer
 from wrenchline.objects.serializers import MaintenanceObjectSerializer, ObjectChangeSerializer
-from wrenchline.orders.models import UNFINISHED_STATUSES
 from wrenchline.orders.serializers import WorkOrderSerializer
 from wrenchline.plans.serializers import MaintenancePlanSerializer
 from wrenchline.presets.serializers import PrinterPresetSerializer, RecipientGroupSerializer
@@ -24,8 +22,13 @@ from wrenchline.reports.serializers import ReportTemplateSerializer
 from wrenchline.resources.serializers import ResourceSerializer
 from wrenchline.selections.serializers import SavedSelectionSerializer
 from wrenchline.sync.rows import Row
-
-HISTORY_WINDOW = timedelta(days=90)
+from wrenchline.sync.window import (
+    match_recent_attachments,
+    match_recent_changes,
+    match_recent_events,
+    match_recent_orders,
+    match_recent_resources,
+)
 
 
 @dataclass(frozen=True)
@@ -34,35 +37,14 @@ class ReplicatedTable:
     roles: frozenset[Role] = ALL_ROLES
     owner_field: str | None = None
     """If set, a user receives only the rows in which this field names them."""
-    build_recency_condition: Callable[[datetime], Q] | None = None
-    """Selects the rows that a first sync includes, given the start of `HISTORY_WINDOW`."""
+    build_recency_condition: Callable[[Organisation], Q] | None = None
+    """Selects the rows that a first sync includes. If None, it includes every row."""
     redact_row: Callable[[Row, User], Row] | None = None
 
     @property
     def model(self) -> type[VersionedModel]:
         model: type[VersionedModel] = self.serializer_class.Meta.model
         return model
-
-
-def match_recent_orders(start: datetime, prefix: str = "") -> Q:
-    is_unfinished = Q((f"{prefix}status__in", UNFINISHED_STATUSES))
-    return is_unfinished | Q((f"{prefix}received_at__gte", start))
-
-
-def match_recent_changes(start: datetime) -> Q:
-    return Q(changed_at__gte=start)
-
-
-def match_recent_events(start: datetime, prefix: str = "") -> Q:
-    return Q((f"{prefix}received_at__gte", start))
-
-
-def match_recent_parents(start: datetime) -> Q:
-    return match_recent_orders(start, "work_order__") | match_recent_events(start, "event__")
-
-
-def match_recent_attachments(start: datetime) -> Q:
-    return match_recent_parents(start) | Q(object__isnull=False)
 
 
 TABLES = [
@@ -76,7 +58,7 @@ TABLES = [
     ReplicatedTable(MaintenancePlanSerializer),
     ReplicatedTable(WorkOrderSerializer, build_recency_condition=match_recent_orders),
     ReplicatedTable(EventSerializer, build_recency_condition=match_recent_events),
-    ReplicatedTable(ResourceSerializer, build_recency_condition=match_recent_parents),
+    ReplicatedTable(ResourceSerializer, build_recency_condition=match_recent_resources),
     ReplicatedTable(AttachmentSerializer, build_recency_condition=match_recent_attachments),
     ReplicatedTable(ReportTemplateSerializer, roles=PLANNING_ROLES),
 ]

@@ -1,0 +1,51 @@
+"""The part of an organisation's history that a first sync delivers."""
+
+from datetime import datetime, timedelta
+from typing import Any
+
+from django.db.models import Q, QuerySet
+from django.utils import timezone
+
+from wrenchline.core.models import Organisation
+from wrenchline.events.models import Event
+from wrenchline.objects.models import MaintenanceObject
+from wrenchline.orders.models import UNFINISHED_STATUSES, WorkOrder
+
+HISTORY_WINDOW = timedelta(days=90)
+
+
+def match_recent_changes(organisation: Organisation) -> Q:
+    return Q(organisation=organisation, changed_at__gte=_get_window_start())
+
+
+def match_recent_events(organisation: Organisation) -> Q:
+    return Q(organisation=organisation, received_at__gte=_get_window_start())
+
+
+def match_recent_orders(organisation: Organisation) -> Q:
+    return Q(id__in=_select_order_ids(organisation))
+
+
+def match_recent_resources(organisation: Organisation) -> Q:
+    return Q(parent_id__in=_select_order_and_event_ids(organisation))
+
+
+def match_recent_attachments(organisation: Organisation) -> Q:
+    object_ids = MaintenanceObject.objects.filter(organisation=organisation).values("id")
+    return Q(parent_id__in=_select_order_and_event_ids(organisation).union(object_ids))
+
+
+def _select_order_ids(organisation: Organisation) -> QuerySet[Any]:
+    """With a UNION, PostgreSQL starts from the few recent rows. With OR, it scans the old ones."""
+    order_ids = WorkOrder.objects.filter(organisation=organisation).values("id")
+    unfinished_ids = order_ids.filter(status__in=UNFINISHED_STATUSES)
+    return unfinished_ids.union(order_ids.filter(received_at__gte=_get_window_start()))
+
+
+def _select_order_and_event_ids(organisation: Organisation) -> QuerySet[Any]:
+    event_ids = Event.objects.filter(match_recent_events(organisation)).values("id")
+    return _select_order_ids(organisation).union(event_ids)
+
+
+def _get_window_start() -> datetime:
+    return timezone.now() - HISTORY_WINDOW
