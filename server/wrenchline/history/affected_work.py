@@ -3,7 +3,7 @@
 from datetime import UTC, datetime, time
 from zoneinfo import ZoneInfo
 
-from django.db.models import QuerySet
+from django.db.models import Q, QuerySet
 
 from wrenchline.events.models import Event
 from wrenchline.history.entries import EntrySources, EntryType
@@ -26,8 +26,11 @@ def find_last_good_calibration(instrument: MaintenanceObject) -> datetime | None
 
 
 def select_uses(instrument: MaintenanceObject, since: datetime | None) -> QuerySet[Resource]:
-    uses = instrument.tool_uses.all()
-    return uses if since is None else uses.filter(recorded_at__gte=since)
+    if since is None:
+        return instrument.tool_uses.all()
+    # A use cannot precede its order, whatever the device's clock showed.
+    is_in_later_order = Q(work_order__created_at__gte=since)
+    return instrument.tool_uses.filter(Q(recorded_at__gte=since) | is_in_later_order)
 
 
 def select_affected_work(uses: QuerySet[Resource]) -> EntrySources:

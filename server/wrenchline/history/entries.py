@@ -2,12 +2,12 @@
 
 from collections import defaultdict
 from collections.abc import Mapping
-from datetime import datetime
-from typing import Any, NamedTuple
+from operator import itemgetter
+from typing import Any
 from uuid import UUID
 
 from django.db import models
-from django.db.models import Count, F, Q, QuerySet, Value
+from django.db.models import Count, F, Q, QuerySet
 from django.db.models.functions import Coalesce
 
 from wrenchline.attachments.models import Attachment
@@ -27,12 +27,6 @@ class EntryType(models.TextChoices):
     ORDER = "order"
     EVENT = "event"
     CHANGE = "change"
-
-
-class EntryKey(NamedTuple):
-    at: datetime
-    id: UUID
-    type: str
 
 
 EntrySources = Mapping[EntryType, QuerySet[Any]]
@@ -61,62 +55,46 @@ def read_entry_page(
     organisation: Organisation, sources: EntrySources, *, cursor: HistoryCursor | None, limit: int
 ) -> dict[str, Any]:
     """Return the entries after `cursor`, in the form that `HistoryPageSerializer` describes."""
-    keys = _read_keys(sources, cursor, limit + 1)
-    next_cursor = None
-    if len(keys) > limit:
-        keys = keys[:limit]
-        next_cursor = str(HistoryCursor(keys[-1].at, keys[-1].id))
-    return {"results": _read_entries(organisation, sources, keys), "nextCursor": next_cursor}
-
-
-def _read_keys(sources: EntrySources, cursor: HistoryCursor | None, limit: int) -> list[EntryKey]:
-    is_after_cursor = Q()
-    if cursor:
-        is_after_cursor = Q(at__lt=cursor.at) | Q(at=cursor.at, id__lt=cursor.entry_id)
-    first_keys, *other_keys = (
-        queryset.annotate(at=INSTANTS_BY_TYPE[entry_type])
-        .filter(is_after_cursor)
-        .values_list("at", "id", Value(entry_type.value))
+    candidates = [
+        entry
         for entry_type, queryset in sources.items()
-    )
-    keys = first_keys.union(*other_keys, all=True).order_by("-at", "-id")
-    return [EntryKey(*key) for key in keys[:limit]]
+        for entry in _read_entries(entry_type, queryset, cursor, limit + 1)
+    ]
+    entries = sorted(candidates, key=itemgetter("at", "id"), reverse=True)[:limit]
+    next_cursor = None
+    if len(candidates) > limit:
+        next_cursor = str(HistoryCursor(entries[-1]["at"], entries[-1]["id"]))
+    return {"results": _add_children(organisation, entries), "nextCursor": next_cursor}
 
 
 def _read_entries(
-    organisation: Organisation, sources: EntrySources, keys: list[EntryKey]
+    entry_type: EntryType, queryset: QuerySet[Any], cursor: HistoryCursor | None, limit: int
 ) -> list[Row]:
-    rows_by_key: dict[tuple[str, UUID], Row] = {}
-    for entry_type, queryset in sources.items():
-        if record_ids := [key.id for key in keys if key.type == entry_type]:
-            rows = read_rows(SERIALIZERS_BY_TYPE[entry_type], queryset.filter(id__in=record_ids))
-            rows_by_key |= {(entry_type, row["id"]): row for row in rows}
-    has_listed_parent = Q(organisation=organisation, parent_id__in=[key.id for key in keys])
-    resources_by_parent = _read_resources_by_parent(has_listed_parent)
-    attachment_counts = _count_attachments_by_parent(has_listed_parent)
+    queryset = queryset.annotate(at=INSTANTS_BY_TYPE[entry_type]).order_by("-at", "-id")
+    if cursor:
+        queryset = queryset.filter(Q(at__lt=cursor.at) | Q(at=cursor.at, id__lt=cursor.entry_id))
+    rows = read_rows(SERIALIZERS_BY_TYPE[entry_type], queryset[:limit], annotation_names=["at"])
+    type_name = entry_type.value
+    blank_entry = {"type": type_name, "order": None, "event": None, "change": None}
+    return [{**blank_entry, "id": row["id"], "at": row.pop("at"), type_name: row} for row in rows]
+
+
+def _add_children(organisation: Organisation, entries: list[Row]) -> list[Row]:
+    """Return `entries` with their `resources` and `attachmentCount`."""
+    if not entries:
+        return []
+    is_child = Q(organisation=organisation, parent_id__in=[entry["id"] for entry in entries])
+    resources = Resource.objects.filter(is_child).order_by("recorded_at", "id")
+    resources_by_parent: dict[UUID, list[Row]] = defaultdict(list)
+    for row in read_rows(ResourceSerializer, resources):
+        resources_by_parent[row["parentId"]].append(row)
+    attachments = Attachment.objects.filter(is_child)
+    attachment_counts = dict(attachments.values_list("parent_id").annotate(Count("id")))
     return [
         {
-            "id": key.id,
-            "type": key.type,
-            "at": key.at,
-            "order": None,
-            "event": None,
-            "change": None,
-            key.type: rows_by_key[key.type, key.id],
-            "resources": resources_by_parent[key.id],
-            "attachmentCount": attachment_counts.get(key.id, 0),
+            **entry,
+            "resources": resources_by_parent[entry["id"]],
+            "attachmentCount": attachment_counts.get(entry["id"], 0),
         }
-        for key in keys
+        for entry in entries
     ]
-
-
-def _read_resources_by_parent(condition: Q) -> defaultdict[UUID, list[Row]]:
-    resources = Resource.objects.filter(condition).order_by("recorded_at", "id")
-    rows_by_parent = defaultdict(list)
-    for row in read_rows(ResourceSerializer, resources):
-        rows_by_parent[row["parentId"]].append(row)
-    return rows_by_parent
-
-
-def _count_attachments_by_parent(condition: Q) -> dict[UUID, int]:
-    return dict(Attachment.objects.filter(condition).values_list("parent_id").annotate(Count("id")))

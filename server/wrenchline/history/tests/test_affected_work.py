@@ -3,6 +3,7 @@ from functools import partial
 from io import BytesIO
 
 import pytest
+import time_machine
 from openpyxl import load_workbook
 
 from tests.factories import EventFactory, ObjectFactory, OrderFactory, ResourceFactory
@@ -11,6 +12,13 @@ from wrenchline.resources.tests.factories import (
     CalibrationPlanFactory,
     MeasurementFactory,
 )
+
+
+@pytest.fixture(autouse=True)
+def fixed_clock():
+    """Orders are created before every calibration, unless a test says otherwise."""
+    with time_machine.travel("2026-01-01T12:00Z"):
+        yield
 
 
 @pytest.fixture
@@ -54,6 +62,16 @@ def test_work_since_the_last_good_calibration_is_listed(plan, create_use, get_pa
 
     assert page["since"] == "2027-01-10T09:00:00Z"
     assert list_ids(page) == [str(affected_use.work_order_id)]
+
+
+def test_device_time_in_the_past_does_not_hide_a_later_order(
+    organisation, plan, create_use, get_page
+):
+    CalibrationOrderFactory(plan=plan, completed_at="2027-01-10T09:00Z")
+    order = OrderFactory(organisation=organisation, created_at="2027-02-01T09:00Z")
+    create_use(work_order=order, recorded_at="1970-01-01T00:00Z")
+
+    assert list_ids(get_page()) == [str(order.id)]
 
 
 def test_certificate_counts_from_the_start_of_its_local_day(organisation, plan, get_page):

@@ -142,5 +142,5 @@ def test_query_count_is_independent_of_row_count(
         create_record(EventFactory)
         create_record(ObjectChangeFactory)
 
-    with django_assert_num_queries(8):
+    with django_assert_num_queries(7):
         get_page()
