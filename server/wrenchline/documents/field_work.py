@@ -15,7 +15,7 @@ from wrenchline.orders.models import UNFINISHED_STATUSES, OrderStatus, StepOutco
 from wrenchline.orders.steps import Reading, StepResult
 from wrenchline.resources.models import Resource
 
-# A document with this many rows takes about 20 s to render.
+# Bounds the rendering time and memory of one request.
 MAX_ROW_COUNT = 3000
 
 CODE_FIELDS = ("cause_code", "fault_code", "feedback_code")
@@ -86,7 +86,7 @@ def get_closing_time(order: WorkOrder) -> datetime | None:
 
 def _prefetch_resources() -> "Prefetch[str]":
     resources = Resource.objects.select_related("person", "tool_object", "created_by")
-    return Prefetch("resources", resources.order_by("recorded_at", "version"))
+    return Prefetch("resources", resources.order_by("recorded_at", "version", "id"))
 
 
 def _build_step(order: WorkOrder, step: StepResult, user_names: dict[str, str]) -> ChecklistStep:

@@ -42,8 +42,9 @@ def test_query_count_is_independent_of_order_count(
             child_factory(organisation=organisation, work_order=order)
     with CaptureQueriesContext(connection) as single_order_queries:
         technician_client.post("/orders/print", build_body(orders[:1]))
+    expected_count = len(single_order_queries)
 
-    with django_assert_num_queries(len(single_order_queries)):
+    with django_assert_num_queries(expected_count):
         technician_client.post("/orders/print", build_body(orders))
 
 

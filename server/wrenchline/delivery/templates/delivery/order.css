@@ -28,11 +28,11 @@ header {
 
 .outcome,
 .type {
-  width: 28mm;
+  width: 27mm;
 }
 
 .author {
-  width: 52mm;
+  width: 47mm;
 }
 
 .choice {
@@ -97,10 +97,10 @@ figure {
 .photo {
   display: block;
   width: 85mm;
-  height: 64mm;
+  height: 60mm;
   margin-bottom: 1mm;
   background: var(--inset);
-  line-height: 64mm;
+  line-height: 60mm;
   object-fit: contain;
   text-align: center;
 }
