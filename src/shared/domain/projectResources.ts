@@ -1,4 +1,4 @@
-import type { Resource, WorkOrder } from '../api/types';
+import type { Resource, Schemas, WorkOrder } from '../api/types';
 import { isOutOfLimit } from './decimals';
 import type { Operation, OperationOf } from './operations';
 
@@ -58,13 +58,21 @@ function applyOperation(
       return list.some(isTarget) ? list : [...list, buildQueuedResource(operation, userId)];
     case 'resource.update':
       return list.map(resource =>
-        isTarget(resource) ? flagOutOfLimit({ ...resource, ...operation.payload }) : resource,
+        isTarget(resource) ? applyChanges(resource, operation.payload) : resource,
       );
     case 'resource.delete':
       return list.filter(resource => !isTarget(resource));
     default:
       return list;
   }
+}
+
+function applyChanges(resource: Resource, changes: Schemas['ResourceChangeRequest']): Resource {
+  const changedResource = flagOutOfLimit({ ...resource, ...changes });
+  // The stored calibration state belongs to the previous tool.
+  return changedResource.toolObjectId === resource.toolObjectId
+    ? changedResource
+    : { ...changedResource, toolCalibrationState: 'not_required' };
 }
 
 export function buildQueuedResource(

@@ -1,61 +1,44 @@
 import { type ReactElement, useState } from 'react';
-import { RefreshControl } from 'react-native';
 
 import type { Event } from '../../../shared/api/types';
-import { Button, GradientHeader, Screen, ScrollContent } from '../../../shared/components';
+import {
+  Button,
+  DetailContent,
+  EmptyState,
+  GradientHeader,
+  Screen,
+  ScrollContent,
+} from '../../../shared/components';
+import { HistoryRecordGate } from '../../../shared/components/records/HistoryRecordGate';
 import { ResourceSection } from '../../../shared/components/resources';
-import { useSyncRefresh } from '../../../shared/hooks/useSyncRefresh';
 import { t } from '../../../shared/i18n';
-import type { ScreenProps } from '../../../shared/navigation/routes';
+import { type ScreenProps, useAppNavigation } from '../../../shared/navigation/routes';
+import { useAppSelector } from '../../../shared/store/hooks';
+import { selectEvents } from '../../../shared/store/selectors/events';
+import { selectEventRejection } from '../../../shared/sync/rejections';
 import { CodesCard, DescriptionCard, OrdersCard, VoidedBanner } from '../components/EventCards';
 import { EventHeader } from '../components/EventHeader';
-import { RejectedEventState, UnloadedEventState } from '../components/UnavailableEventState';
 import { VoidEventSheet } from '../components/VoidEventSheet';
-import { useEventDetailViewModel } from '../viewmodels/useEventDetailViewModel';
 
-function EventEntries({ event }: { event: Event }): ReactElement {
+function EventContent({ event }: { event: Event }): ReactElement {
+  const [isVoidSheetOpen, setIsVoidSheetOpen] = useState(false);
   const isVoided = event.voidedAt !== null;
   return (
-    <>
-      <ResourceSection
-        parentType="event"
-        parentId={event.id}
-        objectId={event.objectId}
-        baseVersion={event.version}
-        isReadOnly={isVoided}
-        offersFault={event.type !== 'fault'}
-      />
-    </>
-  );
-}
-
-export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>): ReactElement {
-  const { event, isRejected, query } = useEventDetailViewModel(route.params.eventId);
-  const refresh = useSyncRefresh();
-  const [isVoidSheetOpen, setIsVoidSheetOpen] = useState(false);
-
-  if (!event) {
-    return (
-      <Screen>
-        <GradientHeader title={t('events.detail.title')} />
-        <ScrollContent>
-          {isRejected ? <RejectedEventState /> : <UnloadedEventState query={query} />}
-        </ScrollContent>
-      </Screen>
-    );
-  }
-
-  const hasEntries = query.status === 'idle' || query.status === 'success';
-  return (
     <Screen>
-      <EventHeader event={event} />
-      <ScrollContent refreshControl={<RefreshControl {...refresh} />}>
+      <DetailContent header={<EventHeader event={event} />}>
         <VoidedBanner event={event} />
         <DescriptionCard event={event} />
         <OrdersCard event={event} />
         <CodesCard event={event} />
-        {hasEntries ? <EventEntries event={event} /> : <UnloadedEventState query={query} />}
-        {event.voidedAt === null && (
+        <ResourceSection
+          parentType="event"
+          parentId={event.id}
+          objectId={event.objectId}
+          baseVersion={event.version}
+          isReadOnly={isVoided}
+          offersFault={event.type !== 'fault'}
+        />
+        {!isVoided && (
           <Button
             variant="secondary"
             icon="cancel"
@@ -63,10 +46,49 @@ export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>): ReactE
             onPress={() => setIsVoidSheetOpen(true)}
           />
         )}
-      </ScrollContent>
+      </DetailContent>
       {isVoidSheetOpen && (
         <VoidEventSheet eventId={event.id} onClose={() => setIsVoidSheetOpen(false)} />
       )}
     </Screen>
+  );
+}
+
+function RejectedEventContent(): ReactElement {
+  const navigation = useAppNavigation();
+  return (
+    <Screen>
+      <GradientHeader title={t('events.detail.title')} />
+      <ScrollContent>
+        <EmptyState
+          icon="cloud-alert-outline"
+          tone="danger"
+          title={t('events.detail.rejected.title')}
+          message={t('events.detail.rejected.message')}
+          action={{
+            label: t('events.detail.rejected.action'),
+            onPress: () => navigation.navigate('Sync'),
+          }}
+        />
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>): ReactElement {
+  const { eventId } = route.params;
+  const storedEvent = useAppSelector(state => selectEvents(state).get(eventId));
+  const rejection = useAppSelector(state => selectEventRejection(state, eventId));
+  if (rejection) {
+    return <RejectedEventContent />;
+  }
+  return (
+    <HistoryRecordGate
+      table="events"
+      id={eventId}
+      record={storedEvent}
+      title={t('events.detail.title')}
+      renderScreen={event => <EventContent event={event} />}
+    />
   );
 }

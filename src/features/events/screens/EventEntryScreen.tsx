@@ -17,7 +17,7 @@ function EventEntryForm({
   resumeDraft,
   startNewDraft,
 }: DraftSelection): ReactElement {
-  const { form, objectCode, discardDraft } = useEventEntryViewModel(initialDraft);
+  const { form, objectCode, discardDraft } = useEventEntryViewModel({ initialDraft, isRestored });
   return (
     <FormScreen
       form={form}

@@ -7,7 +7,7 @@ import { createDraft, type EventPreset, findResumableDraft } from '../domain/dra
 import { clearDeletedChoices, type EventDraft } from '../domain/eventForm';
 import { useEventDrafts } from './useEventDrafts';
 
-interface OpenedDraft {
+export interface OpenedDraft {
   initialDraft: EventDraft;
   isRestored: boolean;
 }

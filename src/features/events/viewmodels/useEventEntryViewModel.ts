@@ -1,4 +1,3 @@
-import { useEffect, useEffectEvent } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { useToast } from '../../../shared/components';
@@ -12,11 +11,12 @@ import { useRecord } from '../../../shared/store/hooks';
 import { enqueueOperations } from '../../../shared/sync/queueActions';
 import {
   buildEventOperations,
-  type EventDraft,
   type EventForm,
   eventSchema,
   type EventValues,
 } from '../domain/eventForm';
+import { useDraftAutosave } from './useDraftAutosave';
+import type { OpenedDraft } from './useDraftSelection';
 import { useEventDrafts } from './useEventDrafts';
 
 interface EventEntryViewModel {
@@ -25,19 +25,8 @@ interface EventEntryViewModel {
   discardDraft: () => void;
 }
 
-function useDraftAutosave({ subscribe }: EventForm): void {
-  const { saveDraft } = useEventDrafts();
-  // The store freezes what it is given, and the form goes on mutating `values`.
-  const saveCopy = useEffectEvent((values: EventDraft) =>
-    saveDraft(JSON.parse(JSON.stringify(values)) as EventDraft),
-  );
-  useEffect(
-    () => subscribe({ formState: { values: true }, callback: ({ values }) => saveCopy(values) }),
-    [subscribe],
-  );
-}
-
-export function useEventEntryViewModel(initialDraft: EventDraft): EventEntryViewModel {
+export function useEventEntryViewModel(openedDraft: OpenedDraft): EventEntryViewModel {
+  const { initialDraft } = openedDraft;
   const session = useSession();
   const navigation = useAppNavigation();
   const showToast = useToast();
@@ -73,7 +62,7 @@ export function useEventEntryViewModel(initialDraft: EventDraft): EventEntryView
       offerFaultForReadings(values);
     },
   });
-  useDraftAutosave(form);
+  useDraftAutosave(form, openedDraft);
 
   const object = useRecord('objects', useWatch({ control: form.control, name: 'objectId' }));
   return { form, objectCode: object?.code, discardDraft: () => removeDraft(initialDraft.id) };

@@ -46,7 +46,8 @@ export function LimitGauge({ reading }: { reading: Reading }): ReactElement | nu
         <Banner
           tone="danger"
           icon="gauge"
-          message={t('resources.limits.outOfLimit', { violation })}
+          title={t('records.flags.outOfLimit')}
+          message={violation}
         />
       )}
       {!violation && measuredValue !== null && (

@@ -31,7 +31,6 @@ export const events = {
     followUpOrder: 'Follow-up',
     olderOrder: 'Earlier work order',
     voidedBy: 'Voided by {{name}} on {{date}}: {{reason}}',
-    olderEvent: 'Older events are not stored on this phone. Connect to see all of this one.',
     rejected: {
       title: 'This event was not saved',
       message: 'What you entered is kept under Sync, where you can edit it and send it again.',

@@ -52,7 +52,6 @@ export const resources = {
     upperOnly: 'at most {{limit}}',
     above: '{{reading}} is {{difference}} above the upper limit.',
     below: '{{reading}} is {{difference}} below the lower limit.',
-    outOfLimit: 'Out of limit. {{violation}}',
     withinLimits: 'Within limits.',
   },
   calibrationWarnings: {
