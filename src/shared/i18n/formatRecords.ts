@@ -32,6 +32,14 @@ export function formatInterval(
   return t(`records.intervals.${plan.intervalUnit}`, { count: plan.intervalValue });
 }
 
+/** "Inspection · every month" or "Calibration · every year" */
+export function formatPlanSummary(plan: MaintenancePlan): string {
+  return joinDetails(
+    plan.isCalibration ? t('records.plan.calibration') : t(`records.workKinds.${plan.kind}`),
+    formatInterval(plan),
+  );
+}
+
 /** "45 min", "2 h" or "2 h 05" */
 export function formatMinutes(totalMinutes: number): string {
   const hours = Math.floor(totalMinutes / 60);

@@ -30,6 +30,8 @@ export type RouteParams = {
   Import: undefined;
 
   Plans: undefined;
+  /** The read-only view of a plan. */
+  PlanDetail: { planId: string };
   /** Edits `planId`, or adds a plan to `objectId`. */
   PlanEditor: { planId?: string; objectId?: string };
 

@@ -81,17 +81,33 @@ function StepProgress({ order }: { order: WorkOrder }): ReactElement {
 interface Props {
   order: WorkOrder;
   onPress: (orderId: string) => void;
+  onLongPress?: (orderId: string) => void;
+  /** If defined, the card is a checkbox with this state. */
+  isSelected?: boolean;
 }
 
-export const OrderCard = memo(function OrderCard({ order, onPress }: Props): ReactElement {
+export const OrderCard = memo(function OrderCard({
+  order,
+  onPress,
+  onLongPress,
+  isSelected,
+}: Props): ReactElement {
   const styles = useStyles();
   const { tones } = useTheme();
   const assignee = useRecord('users', order.assigneeId);
   const timing = describeTiming(order, useAppSelector(selectDueWindow));
   return (
-    <TouchableCard style={styles.card} onPress={() => onPress(order.id)}>
+    <TouchableCard
+      role={isSelected === undefined ? 'button' : 'checkbox'}
+      aria-checked={isSelected}
+      style={[styles.card, isSelected && styles.selectedCard]}
+      onPress={() => onPress(order.id)}
+      onLongPress={onLongPress && (() => onLongPress(order.id))}
+    >
       <View style={[styles.strip, { backgroundColor: tones[timing.tone].fill }]} />
       <Row align="flex-start">
+        {isSelected === true && <Icon name="checkbox-marked" size={24} color="primary" />}
+        {isSelected === false && <Icon name="checkbox-blank-outline" size={24} />}
         <Row fill wrap gap="xs">
           <Pill label={formatOrderNumber(order)} />
           <OrderFlagPills order={order} />
@@ -119,6 +135,7 @@ export const OrderCard = memo(function OrderCard({ order, onPress }: Props): Rea
 
 const useStyles = createStyles(({ colors }) => ({
   card: { gap: spacing.sm, paddingLeft: spacing.lg },
+  selectedCard: { borderColor: colors.link },
   strip: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 4 },
   insetBox: {
     paddingHorizontal: 10,

@@ -40,6 +40,12 @@ export const records = {
     year_one: 'every year',
     year_other: 'every {{count}} years',
   },
+  plan: {
+    calibration: 'Calibration',
+    nextDue: 'Next due {{date}}',
+    inactive: 'Inactive',
+    objectRetired: 'Object retired',
+  },
   flags: {
     outOfLimit: 'Out of limit',
     failedStep: 'Failed step',
