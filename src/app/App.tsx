@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { DiagnosticsProvider } from '../features/diagnostics';
 import { ToastProvider } from '../shared/components';
 import type { PlatformAdapters } from '../shared/platform/PlatformAdapters';
 import { PlatformContext } from '../shared/platform/PlatformContext';
@@ -23,7 +24,9 @@ export function App({ adapters, defaultServerUrl = '' }: Props): ReactElement {
           <DeviceSettingsProvider defaultServerUrl={defaultServerUrl}>
             <ToastProvider>
               <SessionProvider>
-                <RootNavigator />
+                <DiagnosticsProvider>
+                  <RootNavigator />
+                </DiagnosticsProvider>
               </SessionProvider>
             </ToastProvider>
           </DeviceSettingsProvider>

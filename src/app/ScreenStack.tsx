@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactElement, ReactNode } from 'react';
 
+import { useScreenNameSetter } from '../features/diagnostics';
 import { SheetProvider } from '../shared/components';
 import type { FeatureScreens, RouteName, RouteParams } from '../shared/navigation/routes';
 import { useTheme } from '../shared/theme';
@@ -25,6 +26,7 @@ interface Props {
 /** One native stack. Its screens draw their own headers. */
 export function ScreenStack({ screens, initialRouteNames, Guard, children }: Props): ReactElement {
   const { isDark, colors } = useTheme();
+  const setScreenName = useScreenNameSetter();
   const screenEntries = Object.entries(screens) as [RouteName, ComponentType][];
   return (
     <NavigationContainer
@@ -33,6 +35,7 @@ export function ScreenStack({ screens, initialRouteNames, Guard, children }: Pro
     >
       <SheetProvider>
         <Stack.Navigator
+          screenListeners={({ route }) => ({ focus: () => setScreenName(route.name) })}
           screenOptions={{
             headerShown: false,
             freezeOnBlur: true,

@@ -1,12 +1,15 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 
+import { openSocket } from '../../../src/shared/platform/native/openSocket';
 import type { PlatformAdapters } from '../../../src/shared/platform/PlatformAdapters';
 import { connectivity } from './connectivity';
 import { DatePicker } from './DatePicker';
 import { files } from './files';
 import { Gradient } from './Gradient';
+import { notifications } from './notifications';
 import { sharing } from './sharing';
 import { tokenStorage } from './tokenStorage';
+import { uncaughtErrors } from './uncaughtErrors';
 
 export function createBrowserAdapters(): PlatformAdapters {
   return {
@@ -15,6 +18,10 @@ export function createBrowserAdapters(): PlatformAdapters {
     connectivity,
     files,
     sharing,
+    notifications,
+    openSocket,
+    uncaughtErrors,
+    osVersion: 'preview 1',
     Gradient,
     DatePicker,
   };

@@ -37,6 +37,7 @@ export function SessionProvider({ children }: { children: ReactNode }): ReactEle
     await Promise.all([
       adapters.tokenStorage.removeSecret(),
       adapters.files.removeDownloads(),
+      adapters.notifications.removeNotifications(),
       closedSession.storage.removePrefix(REPLICA_PREFIX),
     ]);
   }

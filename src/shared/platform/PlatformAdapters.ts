@@ -3,6 +3,9 @@ import type { ComponentType, ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { GradientColors } from '../theme/colors';
+import type { OpenSocket } from './LiveSocket';
+import type { Notifications } from './Notifications';
+import type { UncaughtErrors } from './UncaughtErrors';
 
 export interface KeyValueStorage {
   getAllKeys(): Promise<string[]>;
@@ -70,6 +73,11 @@ export interface PlatformAdapters {
   connectivity: Connectivity;
   files: FileStore;
   sharing: Sharing;
+  notifications: Notifications;
+  openSocket: OpenSocket;
+  uncaughtErrors: UncaughtErrors;
+  /** Such as "ios 26.1", or "android 36" with the API level. */
+  osVersion: string;
   Gradient: ComponentType<GradientProps>;
   DatePicker: ComponentType<DatePickerProps>;
   /** The HTTP transport. Defaults to that of axios. */

@@ -13,6 +13,7 @@ import { OrderCard } from '../../../shared/components/records/OrderCard';
 import { t } from '../../../shared/i18n';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { useOpenOrder } from '../../../shared/navigation/useOpenOrder';
+import { ReminderOffer } from '../../../shared/reminders/ReminderControls';
 import { useMyWorkViewModel } from '../viewmodels/useMyWorkViewModel';
 
 export function MyWorkScreen({ navigation }: ScreenProps<'MyWork'>): ReactElement {
@@ -26,6 +27,7 @@ export function MyWorkScreen({ navigation }: ScreenProps<'MyWork'>): ReactElemen
       />
       <Toolbar>
         <OfflineBanner behaviour="readable" />
+        {ownCount > 0 && <ReminderOffer />}
       </Toolbar>
       <RecordList
         itemShape="card"

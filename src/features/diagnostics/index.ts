@@ -1,0 +1,1 @@
+export { DiagnosticsProvider, useScreenNameSetter } from './components/DiagnosticsProvider';
