@@ -13,18 +13,20 @@ class SmtpRecorder:
     def __init__(self):
         self.refused_addresses = []
         self.refuses_messages = False
+        self.address_refusal_reply = "550 Mailbox unavailable"
+        self.message_refusal_reply = "554 Transaction failed"
         self.recipients = []
         self.messages = []
 
     async def handle_RCPT(self, server, session, envelope, address, options):  # noqa: N802
         if address in self.refused_addresses:
-            return "550 Mailbox unavailable"
+            return self.address_refusal_reply
         envelope.rcpt_tos.append(address)
         return "250 OK"
 
     async def handle_DATA(self, server, session, envelope):  # noqa: N802
         if self.refuses_messages:
-            return "554 Transaction failed"
+            return self.message_refusal_reply
         self.recipients += envelope.rcpt_tos
         message = email.message_from_bytes(envelope.content, policy=email.policy.default)
         self.messages.append(message)

@@ -10,10 +10,14 @@ from wrenchline.accounts.tasks import send_pending_codes
 NEW_PASSWORD = "brand-new-spanner"
 
 
+def extract_code(mail_text):
+    return re.search(r"code: (\w+)", mail_text)[1]
+
+
 def receive_code():
     """Run the mail task and return the code in the latest mail."""
     send_pending_codes()
-    return re.search(r"code: (\w+)", mail.outbox[-1].body)[1]
+    return extract_code(mail.outbox[-1].body)
 
 
 def request_reset(email):

@@ -1,48 +1,20 @@
-import logging
 import re
-import socket
 
 import pytest
 import time_machine
-from aiosmtpd.controller import Controller
 
 from tests.clients import run_concurrently
 from tests.factories import UserFactory
 from wrenchline.accounts.models import OneTimeCode
 from wrenchline.accounts.tasks import send_pending_codes
-from wrenchline.accounts.tests.codes import confirm_code, request_reset, request_reset_code
+from wrenchline.accounts.tests.codes import (
+    confirm_code,
+    extract_code,
+    request_reset,
+    request_reset_code,
+)
 
 pytestmark = pytest.mark.django_db
-
-
-class SmtpHandler:
-    """Records each message, and answers with the replies that a test sets."""
-
-    def __init__(self):
-        self.replies_by_recipient = {}
-        self.data_reply = "250 OK"
-        self.recipients = []
-        self.codes = []
-
-    async def handle_RCPT(self, server, session, envelope, address, options):  # noqa: N802
-        envelope.rcpt_tos.append(address)
-        return self.replies_by_recipient.pop(address, "250 OK")
-
-    async def handle_DATA(self, server, session, envelope):  # noqa: N802
-        self.recipients += envelope.rcpt_tos
-        self.codes += re.findall(r"code: (\w+)", envelope.content.decode())
-        return self.data_reply.format(code=self.codes[-1])
-
-
-@pytest.fixture
-def smtp_handler(settings):
-    with socket.create_server(("127.0.0.1", 0)) as probe_socket:
-        settings.EMAIL_HOST, settings.EMAIL_PORT = probe_socket.getsockname()
-    settings.EMAIL_BACKEND = "django.core.mail.backends.smtp.EmailBackend"
-    controller = Controller(SmtpHandler(), settings.EMAIL_HOST, settings.EMAIL_PORT)
-    controller.start()
-    yield controller.handler
-    controller.stop()
 
 
 def request_resets(*emails):
@@ -79,12 +51,12 @@ def test_sent_code_is_not_sent_again(technician, mailoutbox):
 
 
 @pytest.mark.django_db(transaction=True)
-def test_concurrent_workers_send_each_code_once(smtp_handler):
+def test_concurrent_workers_send_each_code_once(smtp_server):
     request_resets("a@example.com", "b@example.com", "c@example.com")
 
     run_concurrently([send_pending_codes] * 4)
 
-    assert sorted(smtp_handler.recipients) == ["a@example.com", "b@example.com", "c@example.com"]
+    assert sorted(smtp_server.recipients) == ["a@example.com", "b@example.com", "c@example.com"]
 
 
 @pytest.mark.django_db(transaction=True)
@@ -97,7 +69,7 @@ def test_invitation_is_sent_after_a_broker_outage(admin_client, redis_outage, ma
 
 
 def test_code_works_after_an_smtp_outage_longer_than_its_lifetime(
-    settings, smtp_handler, unavailable_port
+    settings, smtp_server, unavailable_port
 ):
     working_port = settings.EMAIL_PORT
     settings.EMAIL_PORT, settings.EMAIL_TIMEOUT = unavailable_port, 0.1
@@ -109,7 +81,8 @@ def test_code_works_after_an_smtp_outage_longer_than_its_lifetime(
     with time_machine.travel("2027-03-01T12:00Z"):
         send_pending_codes()
 
-        assert confirm_code("a@example.com", smtp_handler.codes[0]).status_code == 200
+        code = extract_code(smtp_server.messages[0].get_body(["plain"]).get_content())
+        assert confirm_code("a@example.com", code).status_code == 200
 
 
 def test_request_older_than_seven_days_is_not_sent(mailoutbox):
@@ -122,43 +95,46 @@ def test_request_older_than_seven_days_is_not_sent(mailoutbox):
     assert mailoutbox == []
 
 
-def test_refused_recipient_does_not_block_later_mails(smtp_handler):
-    smtp_handler.replies_by_recipient = {"a@example.com": "450 Try later"}
+def test_refused_recipient_does_not_block_later_mails(smtp_server):
+    smtp_server.refused_addresses = ["a@example.com"]
     request_resets("a@example.com", "b@example.com")
 
     send_pending_codes()
 
-    assert smtp_handler.recipients == ["b@example.com"]
+    assert smtp_server.recipients == ["b@example.com"]
 
 
-def test_address_that_cannot_be_encoded_does_not_block_later_mails(smtp_handler):
+def test_address_that_cannot_be_encoded_does_not_block_later_mails(smtp_server):
     request_resets(f"a@{'ü' * 63}.example", "b@example.com")
 
     send_pending_codes()
 
-    assert smtp_handler.recipients == ["b@example.com"]
+    assert smtp_server.recipients == ["b@example.com"]
 
 
 @pytest.mark.parametrize(
     ("first_reply", "expected_recipients"),
     [("450 Try later", ["a@example.com"]), ("550 No such user", [])],
 )
-def test_only_a_temporary_refusal_is_retried(smtp_handler, first_reply, expected_recipients):
-    smtp_handler.replies_by_recipient = {"a@example.com": first_reply}
+def test_only_a_temporary_refusal_is_retried(smtp_server, first_reply, expected_recipients):
+    smtp_server.refused_addresses = ["a@example.com"]
+    smtp_server.address_refusal_reply = first_reply
     request_resets("a@example.com")
     send_pending_codes()
+    smtp_server.refused_addresses = []
 
     send_pending_codes()
 
-    assert smtp_handler.recipients == expected_recipients
+    assert smtp_server.recipients == expected_recipients
 
 
-def test_code_quoted_in_a_refusal_is_not_logged(smtp_handler, caplog):
-    caplog.set_level(logging.DEBUG, logger="wrenchline")
-    smtp_handler.data_reply = "554 Rejected text: {code}"
+def test_code_quoted_in_a_refusal_is_not_logged(smtp_server, caplog, monkeypatch):
+    monkeypatch.setattr("wrenchline.accounts.tasks.generate_code", lambda: "ABCD2345")
+    smtp_server.refuses_messages = True
+    smtp_server.message_refusal_reply = "554 Rejected text: ABCD2345"
     request_resets("a@example.com")
 
     send_pending_codes()
 
     assert "status 554" in caplog.text
-    assert smtp_handler.codes[0] not in caplog.text
+    assert "ABCD2345" not in caplog.text
