@@ -54,7 +54,7 @@ export async function renderApp(options: AppOptions = {}) {
 }
 
 export async function pressControl(role: string, name: string | RegExp) {
-  fireEvent.press(screen.getByRole(role, { name }));
+  fireEvent.press(screen.getByRole(role, { name }), { nativeEvent: {} });
   await flushUpdates();
 }
 

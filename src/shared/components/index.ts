@@ -6,6 +6,7 @@ export * from './base/Touchable';
 export * from './base/Typography';
 export * from './controls/Button';
 export * from './controls/Chip';
+export * from './controls/DragHandle';
 export * from './controls/FloatingButton';
 export * from './controls/IconButton';
 export * from './controls/Option';

@@ -24,6 +24,13 @@ export const common = {
     title: 'No longer available',
     message: 'Someone deleted this on another device.',
   },
+  move: {
+    item: 'Move {{name}}',
+    toTop: 'Move to the top',
+    up: 'Move up',
+    down: 'Move down',
+    toBottom: 'Move to the bottom',
+  },
   noPermission: {
     header: 'No access',
     title: 'Not available for your role',
