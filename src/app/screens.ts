@@ -1,6 +1,7 @@
 /** The screens of a signed-in member. Each feature adds one line. */
 export { codeScreens } from '../features/codes';
 export { eventScreens } from '../features/events';
+export { explorerScreens } from '../features/explorer';
 export { homeScreens } from '../features/home';
 export { orderDetailScreens } from '../features/orderDetail';
 export { orderScreens } from '../features/orders';

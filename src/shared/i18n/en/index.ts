@@ -3,6 +3,7 @@ export * from './codes';
 export * from './common';
 export * from './diagnostics';
 export * from './events';
+export * from './explorer';
 export * from './home';
 export * from './orderDetail';
 export * from './orders';

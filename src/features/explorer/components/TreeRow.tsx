@@ -1,0 +1,100 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Column, Icon, IconTile, Row, Touchable, Typography } from '../../../shared/components';
+import { OBJECT_TYPE_ICONS } from '../../../shared/components/records/appearance';
+import { CalibrationPill, ObjectStatusPill } from '../../../shared/components/records/RecordPills';
+import { t } from '../../../shared/i18n';
+import { useRecord } from '../../../shared/store/hooks';
+import { spacing } from '../../../shared/theme';
+import type { TreeNode } from '../domain/tree';
+import { useOpenObject } from '../viewmodels/useOpenObject';
+import { DueCountPill } from './DueCountPill';
+import { formatObjectDetails } from './formatObjectDetails';
+
+const INDENT_WIDTH = 12;
+/** A deeper node is not indented further, and names its parent instead. */
+const MAX_INDENT_DEPTH = 4;
+const TOGGLE_WIDTH = 44;
+const MIN_WINDOW_WIDTH_FOR_ICON = 340;
+
+interface Props {
+  node: TreeNode;
+  onToggle: () => void;
+}
+
+export function TreeRow({ node, onToggle }: Props): ReactElement {
+  const { object, depth, isMatch, hasChildren, isExpanded } = node;
+  const openObject = useOpenObject();
+  const { width, fontScale } = useWindowDimensions();
+  const parent = useRecord('objects', depth > MAX_INDENT_DEPTH ? object.parentId : null);
+  const hasPills = object.status !== 'active' || object.calibrationResult !== 'not_required';
+  const indent = Math.min(depth, MAX_INDENT_DEPTH) * INDENT_WIDTH;
+  return (
+    <View style={[styles.row, { paddingLeft: hasChildren ? indent : indent + TOGGLE_WIDTH }]}>
+      {hasChildren && (
+        <Touchable
+          aria-label={t(isExpanded ? 'explorer.tree.collapse' : 'explorer.tree.expand', {
+            name: object.name,
+          })}
+          aria-expanded={isExpanded}
+          hitSlop={{ left: indent }}
+          onPress={onToggle}
+          style={styles.toggle}
+        >
+          <Icon name={isExpanded ? 'chevron-down' : 'chevron-right'} />
+        </Touchable>
+      )}
+      <Touchable
+        accessibilityHint={isMatch ? undefined : t('explorer.tree.containsMatches')}
+        onPress={() => openObject(object)}
+        style={styles.content}
+      >
+        <Row>
+          {width / fontScale >= MIN_WINDOW_WIDTH_FOR_ICON && (
+            <View style={[styles.icon, !isMatch && styles.dimmed]}>
+              <IconTile
+                icon={OBJECT_TYPE_ICONS[object.type]}
+                tone={isMatch ? 'primary' : 'neutral'}
+              />
+            </View>
+          )}
+          <Column fill>
+            <Typography
+              variant={isMatch ? 'bodyStrong' : 'body'}
+              color={isMatch ? 'text' : 'textSecondary'}
+              numberOfLines={3}
+            >
+              {object.name}
+            </Typography>
+            <Typography variant="caption" color="textSecondary" numberOfLines={3}>
+              {formatObjectDetails(object, parent)}
+            </Typography>
+          </Column>
+          <DueCountPill objectId={object.id} />
+        </Row>
+        {hasPills && (
+          <Row wrap gap="xs">
+            {object.status !== 'active' && <ObjectStatusPill status={object.status} />}
+            <CalibrationPill object={object} />
+          </Row>
+        )}
+      </Touchable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  toggle: { alignItems: 'center', justifyContent: 'center', width: TOGGLE_WIDTH },
+  content: {
+    flex: 1,
+    justifyContent: 'center',
+    gap: spacing.xs,
+    minHeight: 58,
+    paddingRight: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  icon: { marginRight: spacing.xs },
+  dimmed: { opacity: 0.55 },
+});
