@@ -1,4 +1,5 @@
 export * from './auth';
+export * from './charts';
 export * from './codes';
 export * from './common';
 export * from './diagnostics';

@@ -1,0 +1,3 @@
+export * from './BarChart';
+export type * from './chartData';
+export * from './LineChart';
