@@ -75,14 +75,27 @@ export function RowCard({ style, summary, children, ...heading }: RowCardProps):
 interface CardSegmentProps {
   isFirst: boolean;
   isLast: boolean;
+  /** Draws a line between this item and the next. Defaults to true. */
+  hasSeparator?: boolean;
   children: ReactNode;
 }
 
 /** One item of a virtualised list whose items together look like a `RowCard`. */
-export function CardSegment({ isFirst, isLast, children }: CardSegmentProps): ReactElement {
+export function CardSegment({
+  isFirst,
+  isLast,
+  hasSeparator = true,
+  children,
+}: CardSegmentProps): ReactElement {
   const styles = useStyles();
   return (
-    <View style={[styles.segment, isFirst && styles.firstSegment, isLast && styles.lastSegment]}>
+    <View
+      style={[
+        styles.segment,
+        isFirst && styles.firstSegment,
+        isLast ? styles.lastSegment : !hasSeparator && styles.joinedSegment,
+      ]}
+    >
       {children}
     </View>
   );
@@ -117,5 +130,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderTopLeftRadius: radius.card,
     borderTopRightRadius: radius.card,
   },
+  joinedSegment: { borderBottomWidth: 0 },
   lastSegment: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
 }));

@@ -14,7 +14,7 @@ import type { SkeletonShape } from '../feedback/Skeleton';
 interface Props<Item> extends FlashListProps<Item> {
   /** "card" items are spaced apart. "row" items touch, and each renders a `CardSegment`. */
   itemShape: SkeletonShape;
-  emptyState: ReactElement;
+  emptyState?: ReactElement;
 }
 
 function CardGap(): ReactElement {
