@@ -3,6 +3,7 @@ export { codeScreens } from '../features/codes';
 export { eventScreens } from '../features/events';
 export { explorerScreens } from '../features/explorer';
 export { homeScreens } from '../features/home';
+export { objectScreens } from '../features/objects';
 export { orderDetailScreens } from '../features/orderDetail';
 export { orderScreens } from '../features/orders';
 export { syncScreens } from '../features/sync';

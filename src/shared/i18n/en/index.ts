@@ -6,6 +6,7 @@ export * from './diagnostics';
 export * from './events';
 export * from './explorer';
 export * from './home';
+export * from './objects';
 export * from './orderDetail';
 export * from './orders';
 export * from './records';

@@ -1,0 +1,92 @@
+/** The forms of the sheets that an object's menu opens. */
+import { z } from 'zod';
+
+import type { MaintenanceObject } from '../../../shared/api/types';
+import { useToast } from '../../../shared/components';
+import { codeRule, type FormOf, nameRule, useSubmitForm } from '../../../shared/forms';
+import { useFileSharing } from '../../../shared/hooks/useFileSharing';
+import { useNewRecordId } from '../../../shared/hooks/useNewRecordId';
+import { t } from '../../../shared/i18n';
+import { useAppNavigation } from '../../../shared/navigation/routes';
+import { useSession } from '../../../shared/session/SessionContext';
+import { useAppSelector } from '../../../shared/store/hooks';
+import { selectToday } from '../../../shared/store/selectors/session';
+import { DEFAULT_RETIREMENT, retirementRule } from '../domain/objectForm';
+import { downloadLogbook } from '../services/historyRequests';
+import { duplicateObject, retireObject } from '../services/objectRequests';
+
+export interface ObjectSheetProps {
+  object: MaintenanceObject;
+  onClose: () => void;
+}
+
+export const LOGBOOK_PERIODS = ['all', 'range'] as const;
+
+const duplicationSchema = z.object({ code: codeRule, name: nameRule });
+const retirementSchema = z.object({ retirement: retirementRule });
+const logbookSchema = z.object({
+  period: z.enum(LOGBOOK_PERIODS),
+  from: z.string(),
+  to: z.string(),
+  subtree: z.boolean(),
+});
+
+export function useDuplicationForm({
+  object,
+  onClose,
+}: ObjectSheetProps): FormOf<typeof duplicationSchema> {
+  const session = useSession();
+  const navigation = useAppNavigation();
+  const showToast = useToast();
+  const id = useNewRecordId();
+  return useSubmitForm({
+    schema: duplicationSchema,
+    defaultValues: { code: '', name: object.name },
+    save: values => duplicateObject(session, object.id, { ...values, id }),
+    onSaved: duplicate => {
+      onClose();
+      showToast(t('objects.duplication.done'));
+      navigation.push('ObjectDetail', { objectId: duplicate.id });
+    },
+  });
+}
+
+export function useRetirementForm({
+  object,
+  onClose,
+}: ObjectSheetProps): FormOf<typeof retirementSchema> {
+  const session = useSession();
+  const showToast = useToast();
+  return useSubmitForm({
+    schema: retirementSchema,
+    defaultValues: { retirement: DEFAULT_RETIREMENT },
+    save: ({ retirement }) => retireObject(session, object.id, retirement),
+    onSaved: () => {
+      onClose();
+      showToast(t('objects.retirement.done'));
+    },
+  });
+}
+
+export function useLogbookForm({
+  object,
+  onClose,
+}: ObjectSheetProps): FormOf<typeof logbookSchema> {
+  const { api } = useSession();
+  const shareFile = useFileSharing();
+  const today = useAppSelector(selectToday);
+  const firstDayOfYear = `${today.slice(0, 4)}-01-01`;
+  return useSubmitForm({
+    schema: logbookSchema,
+    defaultValues: { period: 'all', from: firstDayOfYear, to: today, subtree: false },
+    save: async ({ period, from, to, subtree }) => {
+      const query = period === 'range' ? { from, to, subtree } : { subtree };
+      const pdf = await downloadLogbook(api, object.id, query);
+      await shareFile(pdf, {
+        name: t('logbook.fileName', { code: object.code }),
+        extension: 'pdf',
+      });
+    },
+    onSaved: onClose,
+  });
+}

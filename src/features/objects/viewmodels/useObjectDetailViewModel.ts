@@ -1,0 +1,66 @@
+import { useMemo, useState } from 'react';
+
+import type { MaintenanceObject, MaintenancePlan } from '../../../shared/api/types';
+import type { Option } from '../../../shared/components';
+import { t } from '../../../shared/i18n';
+import { useAppSelector } from '../../../shared/store/hooks';
+import { buildTimeline, mergeEntries, type TimelineItem } from '../domain/history';
+import { fetchHistoryPage } from '../services/historyRequests';
+import {
+  selectChildren,
+  selectPlansOfObject,
+  selectStoredEntries,
+  selectWindowStart,
+} from './objectSelectors';
+import { type EntryPages, useEntryPages } from './useEntryPages';
+
+const TABS = ['history', 'plans', 'children'] as const;
+
+export type DetailTab = (typeof TABS)[number];
+
+export type TabItem =
+  | ({ kind: 'history' } & TimelineItem)
+  | { kind: 'plan'; id: string; plan: MaintenancePlan }
+  | { kind: 'child'; id: string; child: MaintenanceObject };
+
+export interface ObjectDetailViewModel {
+  tab: DetailTab;
+  setTab: (tab: DetailTab) => void;
+  tabOptions: Option<DetailTab>[];
+  items: TabItem[];
+  historyPages: EntryPages;
+}
+
+export function useObjectDetailViewModel(objectId: string): ObjectDetailViewModel {
+  const [tab, setTab] = useState<DetailTab>('history');
+  const plans = useAppSelector(state => selectPlansOfObject(state, objectId));
+  const children = useAppSelector(state => selectChildren(state, objectId));
+  const storedEntries = useAppSelector(state => selectStoredEntries(state, objectId));
+  const windowStart = useAppSelector(selectWindowStart);
+  const historyPages = useEntryPages(objectId, fetchHistoryPage);
+  const serverEntries = historyPages.entries;
+
+  const items = useMemo((): TabItem[] => {
+    switch (tab) {
+      case 'history': {
+        const timeline = buildTimeline(mergeEntries(storedEntries, serverEntries, windowStart));
+        return timeline.map(item => ({ kind: 'history', ...item }));
+      }
+      case 'plans':
+        return plans.map(plan => ({ kind: 'plan', id: plan.id, plan }));
+      case 'children':
+        return children.map(child => ({ kind: 'child', id: child.id, child }));
+    }
+  }, [tab, storedEntries, serverEntries, windowStart, plans, children]);
+
+  const itemCounts: Partial<Record<DetailTab, number>> = {
+    plans: plans.length,
+    children: children.length,
+  };
+  const tabOptions = TABS.map(value => {
+    const label = t(`objects.tabs.${value}`);
+    const itemCount = itemCounts[value];
+    return { value, label: itemCount ? `${label} ${itemCount}` : label };
+  });
+  return { tab, setTab, tabOptions, items, historyPages };
+}
