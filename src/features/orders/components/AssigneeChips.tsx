@@ -8,10 +8,10 @@ import { useAppSelector } from '../../../shared/store/hooks';
 import { selectUsersByName } from '../../../shared/store/selectors/users';
 import { UNASSIGNED_KEY } from '../domain/workFilter';
 import { countWorkItems } from '../domain/workItems';
-import type { WorkOrdersViewModel } from '../viewmodels/useWorkOrdersViewModel';
+import type { OrderListViewModel } from '../viewmodels/useOrderListViewModel';
 
 interface Props {
-  viewModel: WorkOrdersViewModel;
+  viewModel: OrderListViewModel;
   wrap?: boolean;
 }
 

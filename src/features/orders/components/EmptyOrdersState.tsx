@@ -4,7 +4,7 @@ import { EmptyState, type IconName, NoResultsState } from '../../../shared/compo
 import { t } from '../../../shared/i18n';
 import { type OrderTab, useAppNavigation } from '../../../shared/navigation/routes';
 import type { Tone } from '../../../shared/theme';
-import type { WorkOrdersViewModel } from '../viewmodels/useWorkOrdersViewModel';
+import type { OrderListViewModel } from '../viewmodels/useOrderListViewModel';
 
 const TAB_APPEARANCES: Record<OrderTab, { icon: IconName; tone: Tone }> = {
   open: { icon: 'clipboard-text-outline', tone: 'info' },
@@ -14,7 +14,7 @@ const TAB_APPEARANCES: Record<OrderTab, { icon: IconName; tone: Tone }> = {
 };
 
 interface Props {
-  viewModel: WorkOrdersViewModel;
+  viewModel: OrderListViewModel;
 }
 
 export function EmptyOrdersState({ viewModel }: Props): ReactElement | null {

@@ -26,7 +26,7 @@ import {
   shiftCalendar,
   toggleDay,
 } from '../domain/calendar';
-import type { WorkOrdersViewModel } from '../viewmodels/useWorkOrdersViewModel';
+import type { OrderListViewModel } from '../viewmodels/useOrderListViewModel';
 import { CalendarDay, MAX_CALENDAR_FONT_SCALE } from './CalendarDay';
 import { ForecastStatus } from './ForecastStatus';
 
@@ -36,7 +36,7 @@ const UNIT_OPTIONS = (['month', 'week'] as const).map(value => ({
 }));
 
 interface Props {
-  viewModel: WorkOrdersViewModel;
+  viewModel: OrderListViewModel;
   calendar: CalendarState;
 }
 

@@ -5,7 +5,7 @@ import { ObjectField } from '../../../shared/components/records/ObjectPicker';
 import { WORK_KIND_OPTIONS } from '../../../shared/components/records/options';
 import { t } from '../../../shared/i18n';
 import { countActiveFilters, EMPTY_FILTER } from '../domain/workFilter';
-import type { WorkOrdersViewModel } from '../viewmodels/useWorkOrdersViewModel';
+import type { OrderListViewModel } from '../viewmodels/useOrderListViewModel';
 import { AssigneeChips } from './AssigneeChips';
 
 const KIND_OPTIONS = [
@@ -14,7 +14,7 @@ const KIND_OPTIONS = [
 ];
 
 interface Props {
-  viewModel: WorkOrdersViewModel;
+  viewModel: OrderListViewModel;
   onClose: () => void;
 }
 

@@ -10,13 +10,13 @@ import { useAppSelector } from '../../../shared/store/hooks';
 import { selectIsOnline, selectToday } from '../../../shared/store/selectors/session';
 import { spacing } from '../../../shared/theme';
 import { countWorkItems } from '../domain/workItems';
-import type { WorkOrdersViewModel } from '../viewmodels/useWorkOrdersViewModel';
+import type { OrderListViewModel } from '../viewmodels/useOrderListViewModel';
 import { AssigneeChips } from './AssigneeChips';
 import { formatWorkItemCounts } from './formatWorkItemCounts';
 import { OrderCalendar } from './OrderCalendar';
 
 interface Props {
-  viewModel: WorkOrdersViewModel;
+  viewModel: OrderListViewModel;
 }
 
 function SummaryRow({ viewModel }: Props): ReactElement {

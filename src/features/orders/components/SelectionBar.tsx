@@ -20,7 +20,7 @@ import { usePlatform } from '../../../shared/platform/PlatformContext';
 import { useAppSelector } from '../../../shared/store/hooks';
 import { selectIsOnline, selectToday } from '../../../shared/store/selectors/session';
 import { useForegroundColor } from '../../../shared/theme';
-import type { WorkOrdersViewModel } from '../viewmodels/useWorkOrdersViewModel';
+import type { OrderListViewModel } from '../viewmodels/useOrderListViewModel';
 
 /** A picker value that matches no user, and is not null, so that the picker offers "Clear". */
 const MIXED_ASSIGNEES = 'mixed';
@@ -30,7 +30,7 @@ function getCommonAssigneeId(orders: readonly WorkOrder[]): string | null {
   return orders.every(order => order.assigneeId === assigneeId) ? assigneeId : MIXED_ASSIGNEES;
 }
 
-export function SelectionBar({ viewModel }: { viewModel: WorkOrdersViewModel }): ReactElement {
+export function SelectionBar({ viewModel }: { viewModel: OrderListViewModel }): ReactElement {
   const { selectedOrders, replaceSelection, endSelection, applyChanges } = viewModel.selection;
   const { DatePicker } = usePlatform();
   const indicatorColor = useForegroundColor('primary');

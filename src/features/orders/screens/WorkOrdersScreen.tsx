@@ -19,18 +19,18 @@ import { ForecastCard } from '../components/ForecastCard';
 import { OlderOrdersFooter } from '../components/OlderOrdersFooter';
 import { OrderListHeader } from '../components/OrderListHeader';
 import { SelectionBar } from '../components/SelectionBar';
-import { WorkOrdersHeader } from '../components/WorkOrdersHeader';
+import { OrderTabsHeader } from '../components/OrderTabsHeader';
 import { isForecastEntry } from '../domain/workItems';
-import { useWorkOrdersViewModel } from '../viewmodels/useWorkOrdersViewModel';
+import { useOrderListViewModel } from '../viewmodels/useOrderListViewModel';
 
 export function WorkOrdersScreen({ navigation, route }: ScreenProps<'WorkOrders'>): ReactElement {
-  const viewModel = useWorkOrdersViewModel(route.params?.tab);
+  const viewModel = useOrderListViewModel(route.params?.tab);
   const { tab, query, setQuery, calendar, list, canPlan, canSelect } = viewModel;
   const { selectedIds, toggleOrder } = viewModel.selection;
   const openOrder = useOpenOrder();
   return (
     <Screen>
-      <WorkOrdersHeader viewModel={viewModel} />
+      <OrderTabsHeader viewModel={viewModel} />
       <Toolbar>
         <OfflineBanner behaviour="readable" />
         <SearchField label={t('orders.list.search')} value={query} onChange={setQuery} />

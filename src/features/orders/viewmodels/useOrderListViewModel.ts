@@ -17,7 +17,7 @@ import { type Forecast, useForecast } from './useForecast';
 import { type OlderOrders, useOlderOrders } from './useOlderOrders';
 import { type OrderSelection, useOrderSelection } from './useOrderSelection';
 
-export interface WorkOrdersViewModel {
+export interface OrderListViewModel {
   tab: OrderTab;
   changeTab: (tab: OrderTab) => void;
   query: string;
@@ -46,7 +46,7 @@ const selectClosedOrders = createSelector([selectOrders], orders =>
   ),
 );
 
-export function useWorkOrdersViewModel(initialTab: OrderTab = 'open'): WorkOrdersViewModel {
+export function useOrderListViewModel(initialTab: OrderTab = 'open'): OrderListViewModel {
   useGenerationOnFocus();
   const [tab, setTab] = useState(initialTab);
   const [query, setQuery] = useState('');

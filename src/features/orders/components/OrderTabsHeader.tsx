@@ -6,13 +6,13 @@ import { joinDetails } from '../../../shared/i18n/formatRecords';
 import type { OrderTab } from '../../../shared/navigation/routes';
 import { useRecord } from '../../../shared/store/hooks';
 import { countActiveFilters } from '../domain/workFilter';
-import type { WorkOrdersViewModel } from '../viewmodels/useWorkOrdersViewModel';
+import type { OrderListViewModel } from '../viewmodels/useOrderListViewModel';
 import { OrderFilterSheet } from './OrderFilterSheet';
 
 const TABS: OrderTab[] = ['open', 'due', 'overdue', 'done'];
 
 /** "All sites · by due date" or "Hall A · Alex Reed · Inspection" */
-function useSubtitle({ tab, filter }: WorkOrdersViewModel): string {
+function useSubtitle({ tab, filter }: OrderListViewModel): string {
   const location = useRecord('objects', filter.locationId);
   const assignee = useRecord('users', filter.assigneeKey);
   const filterSummary = joinDetails(
@@ -23,7 +23,7 @@ function useSubtitle({ tab, filter }: WorkOrdersViewModel): string {
   return joinDetails(location?.name ?? t('orders.filter.allSites'), filterSummary || sortOrder);
 }
 
-export function WorkOrdersHeader({ viewModel }: { viewModel: WorkOrdersViewModel }): ReactElement {
+export function OrderTabsHeader({ viewModel }: { viewModel: OrderListViewModel }): ReactElement {
   const { tab, changeTab, filter, calendar, toggleCalendar, list } = viewModel;
   const [isFilterOpen, setIsFilterOpen] = useState(false);
   const filterCount = countActiveFilters(filter);
