@@ -19,6 +19,10 @@ export function formatDecimal(value: string): string {
   return Big(value).toFixed();
 }
 
+export function formatOptionalDecimal(value: string | null | undefined): string {
+  return value ? formatDecimal(value) : '';
+}
+
 export function isOutOfLimit(value: string, { lowerLimit, upperLimit }: Limits): boolean {
   return (
     (lowerLimit !== null && Big(value).lt(lowerLimit)) ||

@@ -9,11 +9,12 @@ import {
   Pill,
   Screen,
   ScrollContent,
+  type ScrollContentProps,
 } from '../components';
 import { SubmitControls, type SubmitControlsProps } from './SubmitControls';
 import { useDiscardConfirmation } from './useDiscardConfirmation';
 
-interface Props extends SubmitControlsProps {
+interface Props extends SubmitControlsProps, Pick<ScrollContentProps, 'ScrollComponent'> {
   title: string;
   /** The context of the form, such as an object's code. */
   badge?: string;
@@ -28,6 +29,7 @@ export function FormScreen({
   badge,
   offlineBehaviour = 'unavailable',
   onDiscard,
+  ScrollComponent,
   children,
   ...submitProps
 }: Props): ReactElement {
@@ -42,7 +44,7 @@ export function FormScreen({
   return (
     <Screen>
       <FlatHeader title={title} leaveAction="close" accessory={!!badge && <Pill label={badge} />} />
-      <ScrollContent>
+      <ScrollContent ScrollComponent={ScrollComponent}>
         <OfflineBanner behaviour={offlineBehaviour} />
         {children}
       </ScrollContent>

@@ -1,7 +1,8 @@
 /** Input rules that several forms share. The limits are those of the API. */
+import Big from 'big.js';
 import { z } from 'zod';
 
-import { parseDecimal } from '../domain/decimals';
+import { type Limits, parseDecimal } from '../domain/decimals';
 import { t } from '../i18n';
 
 export function buildOptionalTextRule(maxLength: number): z.ZodString {
@@ -51,3 +52,14 @@ export const optionalDecimalRule = z
   .string()
   .refine(text => text.trim() === '' || parseDecimal(text) !== null, t('forms.invalidDecimal'))
   .transform(parseDecimal);
+
+/** For an object with `lowerLimit` and `upperLimit`. */
+export const limitOrderCheck = z.refine<Limits>(
+  ({ lowerLimit, upperLimit }) =>
+    lowerLimit === null || upperLimit === null || Big(lowerLimit).lte(upperLimit),
+  {
+    path: ['lowerLimit'],
+    message: t('resources.form.limitsReversed'),
+    when: ({ issues }) => issues.length === 0,
+  },
+);

@@ -2,12 +2,13 @@ import Big from 'big.js';
 import { z } from 'zod';
 
 import type { Resource } from '../../api/types';
-import { formatDecimal } from '../../domain/decimals';
+import { formatDecimal, formatOptionalDecimal } from '../../domain/decimals';
 import {
   buildIntegerRule,
   buildRequiredTextRule,
   decimalRule,
   type FormOf,
+  limitOrderCheck,
   nameRule,
   optionalDecimalRule,
   optionalNameRule,
@@ -45,15 +46,7 @@ export const resourceSchema = z.discriminatedUnion('kind', [
       upperLimit: optionalDecimalRule,
       toolObjectId: z.string().nullable(),
     })
-    .refine(
-      ({ lowerLimit, upperLimit }) =>
-        lowerLimit === null || upperLimit === null || Big(lowerLimit).lte(upperLimit),
-      {
-        path: ['lowerLimit'],
-        message: t('resources.form.limitsReversed'),
-        when: ({ issues }) => issues.length === 0,
-      },
-    ),
+    .check(limitOrderCheck),
   z.object({ kind: z.literal('tool'), toolObjectId: requiredChoiceRule }),
 ]);
 
@@ -64,10 +57,6 @@ export type ResourceValues = z.output<typeof resourceSchema>;
 
 /** A stored resource, or the presets of a new one. */
 export type InitialResource = Pick<Resource, 'kind'> & Partial<Resource>;
-
-function formatOptionalDecimal(value: string | null | undefined): string {
-  return value ? formatDecimal(value) : '';
-}
 
 /** Fills the fields of every kind, because the user can switch between kinds. */
 export function buildResourceInput(resource: InitialResource): z.input<typeof resourceSchema> {
