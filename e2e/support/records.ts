@@ -1,6 +1,10 @@
 /** Creates records for a test through the administrator's API connection. */
 import type { TestOrganisation } from './api';
 
+/** A name of the maximum length, 120 characters. */
+export const LONG_NAME =
+  'Inspect the intercooler, aftercooler and condensate separator of the standby screw compressor in the north boiler house.';
+
 export function createMachine({ api }: TestOrganisation, values = {}) {
   return api.post('/objects', { code: 'M1', name: 'Screw compressor', type: 'machine', ...values });
 }

@@ -6,4 +6,5 @@ export { homeScreens } from '../features/home';
 export { objectScreens } from '../features/objects';
 export { orderDetailScreens } from '../features/orderDetail';
 export { orderScreens } from '../features/orders';
+export { planScreens } from '../features/plans';
 export { syncScreens } from '../features/sync';

@@ -18,8 +18,8 @@ import { EmptyOrdersState } from '../components/EmptyOrdersState';
 import { ForecastCard } from '../components/ForecastCard';
 import { OlderOrdersFooter } from '../components/OlderOrdersFooter';
 import { OrderListHeader } from '../components/OrderListHeader';
-import { SelectionBar } from '../components/SelectionBar';
 import { OrderTabsHeader } from '../components/OrderTabsHeader';
+import { SelectionBar } from '../components/SelectionBar';
 import { isForecastEntry } from '../domain/workItems';
 import { useOrderListViewModel } from '../viewmodels/useOrderListViewModel';
 

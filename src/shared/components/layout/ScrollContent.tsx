@@ -11,7 +11,10 @@ export interface ScrollContentProps extends ScrollViewProps {
 }
 
 /** The scrolling body of a screen, with the screen margin and a gap between its children. */
-export function ScrollContent({ ScrollComponent = ScrollView, ...props }: ScrollContentProps): ReactElement {
+export function ScrollContent({
+  ScrollComponent = ScrollView,
+  ...props
+}: ScrollContentProps): ReactElement {
   const paddingBottom = useSafeAreaInsets().bottom + spacing.lg;
   return (
     <ScrollComponent

@@ -9,6 +9,7 @@ export * from './home';
 export * from './objects';
 export * from './orderDetail';
 export * from './orders';
+export * from './plans';
 export * from './records';
 export * from './reminders';
 export * from './resources';
