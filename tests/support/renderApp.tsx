@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 
 import type { FakeHandlers } from '../../dev/fakeApi/createHttpAdapter';
 import { App } from '../../src/app/App';
@@ -60,6 +60,11 @@ export async function pressControl(role: string, name: string | RegExp) {
 
 export function pressButton(name: string | RegExp) {
   return pressControl('button', name);
+}
+
+export async function pressSheetButton(sheetTitle: string, name: string) {
+  fireEvent.press(within(screen.getByLabelText(sheetTitle)).getByRole('button', { name }));
+  await flushUpdates();
 }
 
 export async function fillField(label: string, text: string) {

@@ -1,4 +1,3 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 
 import {
@@ -12,7 +11,7 @@ import {
   type ScrollContentProps,
 } from '../components';
 import { SubmitControls, type SubmitControlsProps } from './SubmitControls';
-import { useDiscardConfirmation } from './useDiscardConfirmation';
+import { useLeaveConfirmation } from './useDiscardConfirmation';
 
 interface Props extends SubmitControlsProps, Pick<ScrollContentProps, 'ScrollComponent'> {
   title: string;
@@ -33,14 +32,7 @@ export function FormScreen({
   children,
   ...submitProps
 }: Props): ReactElement {
-  const navigation = useNavigation();
-  const confirmDiscard = useDiscardConfirmation();
-  usePreventRemove(submitProps.form.hasUnsavedChanges, ({ data }) =>
-    confirmDiscard(() => {
-      onDiscard?.();
-      navigation.dispatch(data.action);
-    }),
-  );
+  useLeaveConfirmation(submitProps.form.hasUnsavedChanges, onDiscard);
   return (
     <Screen>
       <FlatHeader title={title} leaveAction="close" accessory={!!badge && <Pill label={badge} />} />

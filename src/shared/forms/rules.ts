@@ -36,6 +36,9 @@ export const emailRule = z
   .min(1, t('forms.required'))
   .regex(z.regexes.unicodeEmail, t('forms.invalidEmail'));
 
+export const passwordRule = z.string().min(1, t('forms.required'));
+export const newPasswordRule = z.string().min(8, t('forms.tooShort', { minLength: 8 }));
+
 /** For a picker whose value starts as null. */
 export const requiredChoiceRule = z
   .string()

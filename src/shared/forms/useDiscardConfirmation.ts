@@ -1,3 +1,5 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+
 import { useConfirmation } from '../components';
 import { t } from '../i18n';
 
@@ -13,4 +15,16 @@ export function useDiscardConfirmation(): (onDiscard: () => void) => void {
       isDestructive: true,
     }).then(isConfirmed => isConfirmed && onDiscard());
   };
+}
+
+/** Asks before the current screen is left while `hasUnsavedChanges`, and calls `onDiscard` on yes. */
+export function useLeaveConfirmation(hasUnsavedChanges: boolean, onDiscard?: () => void): void {
+  const navigation = useNavigation();
+  const confirmDiscard = useDiscardConfirmation();
+  usePreventRemove(hasUnsavedChanges, ({ data }) =>
+    confirmDiscard(() => {
+      onDiscard?.();
+      navigation.dispatch(data.action);
+    }),
+  );
 }

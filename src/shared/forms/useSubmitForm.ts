@@ -11,6 +11,7 @@ import {
 import type { z } from 'zod';
 
 import { ApiError } from '../api/ApiError';
+import { useToast } from '../components';
 import { useAction } from '../hooks/useAction';
 import { t } from '../i18n';
 import { describeError } from '../i18n/errors';
@@ -20,6 +21,8 @@ interface SubmitFormConfig<Input extends FieldValues, Output, Result> {
   schema: z.ZodType<Output, Input>;
   defaultValues: DefaultValues<Input>;
   save: (values: Output) => Promise<Result>;
+  /** Shown as a toast after `save` succeeded. */
+  successMessage?: string;
   /** Runs after `save` succeeded, if the form is still shown. Leaving then asks no question. */
   onSaved?: (result: Result) => void;
 }
@@ -48,13 +51,20 @@ export function useSubmitForm<Input extends FieldValues, Output extends FieldVal
   schema,
   defaultValues,
   save,
+  successMessage,
   onSaved,
 }: SubmitFormConfig<Input, Output, Result>): SubmitForm<Input, Output> {
+  const showToast = useToast();
   const form = useForm<Input, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
   const { errors, isDirty } = form.formState;
   const [success, setSuccess] = useState<{ result: Result } | null>(null);
 
-  const reportSuccess = useEffectEvent((result: Result) => onSaved?.(result));
+  const reportSuccess = useEffectEvent((result: Result) => {
+    if (successMessage) {
+      showToast(successMessage);
+    }
+    onSaved?.(result);
+  });
   useEffect(() => {
     if (success) {
       reportSuccess(success.result);

@@ -34,6 +34,9 @@ export const pageReceived = createAction<{ page: ChangePage; receivedAt: string 
 /** Shows the result of a REST request at once. The next pull makes it permanent. */
 export const recordsChanged = createAction<RecordChanges>('replica/recordsChanged');
 
+/** Like `recordsChanged`, for the organisation. */
+export const organisationChanged = createAction<Organisation>('replica/organisationChanged');
+
 export function replicaReducer(state = EMPTY_REPLICA, action: UnknownAction): ReplicaState {
   if (pageReceived.match(action)) {
     const { page, receivedAt } = action.payload;
@@ -42,7 +45,17 @@ export function replicaReducer(state = EMPTY_REPLICA, action: UnknownAction): Re
   if (recordsChanged.match(action)) {
     return { ...state, tables: applyRecordChanges(state.tables, action.payload) };
   }
+  if (organisationChanged.match(action)) {
+    return { ...state, organisation: getNewerOrganisation(state.organisation, action.payload) };
+  }
   return state;
+}
+
+function getNewerOrganisation(
+  stored: Organisation | null,
+  received: Organisation | null,
+): Organisation | null {
+  return (received?.version ?? -1) > (stored?.version ?? -1) ? received : stored;
 }
 
 function applyPage(state: ReplicaState, page: ChangePage, receivedAt: string): ReplicaState {
@@ -51,11 +64,9 @@ function applyPage(state: ReplicaState, page: ChangePage, receivedAt: string): R
     receivedCount: state.firstSync.receivedCount + rowCount,
     totalCount: page.totalCount ?? state.firstSync.totalCount,
   };
-  const isOrganisationNewer =
-    (page.organisation?.version ?? -1) > (state.organisation?.version ?? -1);
   return {
     tables: applyRecordChanges(state.tables, page),
-    organisation: isOrganisationNewer ? page.organisation : state.organisation,
+    organisation: getNewerOrganisation(state.organisation, page.organisation),
     cursor: page.cursor,
     firstSync: page.hasMore ? firstSync : null,
     lastSyncedAt: page.hasMore ? state.lastSyncedAt : receivedAt,

@@ -8,7 +8,7 @@ import { RecordPickerSheet } from './RecordPickerSheet';
 
 const TIME_ZONES = [...timeZonesNames, 'UTC'].map(id => ({ id }));
 
-function formatTimeZone(timeZone: string): string {
+export function formatTimeZone(timeZone: string): string {
   return timeZone.replaceAll('_', ' ').replaceAll('/', ' › ');
 }
 

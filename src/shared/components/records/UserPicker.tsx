@@ -12,11 +12,17 @@ function getUserSearchText(user: User): string {
   return normalizeSearchText(user.displayName);
 }
 
-export function UserPickerSheet(props: RecordPickerProps): ReactElement {
+interface PickerProps extends RecordPickerProps {
+  /** A user who is not offered. */
+  excludedId?: string;
+}
+
+export function UserPickerSheet({ excludedId, ...props }: PickerProps): ReactElement {
+  const users = useAppSelector(selectActiveUsers);
   return (
     <RecordPickerSheet
       {...props}
-      items={useAppSelector(selectActiveUsers)}
+      items={users.filter(user => user.id !== excludedId)}
       getSearchText={getUserSearchText}
       renderRow={(user, selection) => (
         <PickerRow
@@ -30,12 +36,13 @@ export function UserPickerSheet(props: RecordPickerProps): ReactElement {
   );
 }
 
-type FieldProps = FieldFrameProps & Omit<RecordPickerProps, 'title' | 'onClose'>;
+type FieldProps = FieldFrameProps & Omit<PickerProps, 'title' | 'onClose'>;
 
 export function UserField({
   value,
   onChange,
   isClearable,
+  excludedId,
   ...frameProps
 }: FieldProps): ReactElement {
   const user = useRecord('users', value);
@@ -49,7 +56,7 @@ export function UserField({
         <UserPickerSheet
           title={frameProps.label}
           onClose={closePicker}
-          {...{ value, onChange, isClearable }}
+          {...{ value, onChange, isClearable, excludedId }}
         />
       )}
     />

@@ -78,6 +78,7 @@ export const forms = {
   invalidEmail: 'Enter a valid e-mail address.',
   required: 'Fill this in.',
   tooLong: 'Use at most {{maxLength}} characters.',
+  tooShort: 'Use at least {{minLength}} characters.',
   discard: {
     title: 'Discard changes?',
     message: 'What you entered has not been saved.',
