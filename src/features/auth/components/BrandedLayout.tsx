@@ -2,8 +2,17 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Column, IconTile, Screen, ScreenStatusBar, Typography } from '../../../shared/components';
+import {
+  Column,
+  IconButton,
+  IconTile,
+  Row,
+  Screen,
+  ScreenStatusBar,
+  Typography,
+} from '../../../shared/components';
 import { t } from '../../../shared/i18n';
+import { useAppNavigation } from '../../../shared/navigation/routes';
 import { usePlatform } from '../../../shared/platform/PlatformContext';
 import { createStyles, radius, shadows, spacing, useTheme } from '../../../shared/theme';
 
@@ -13,14 +22,54 @@ interface Props {
   title: string;
   children: ReactNode;
   footer: ReactNode;
+  /** Also shrinks the brand to one row, which leaves room for a longer form. */
+  hasBackButton?: boolean;
+}
+
+function Brand(): ReactElement {
+  const styles = useStyles();
+  const { isDark } = useTheme();
+  return (
+    <Column gap="sm" align="center" style={styles.brand}>
+      <IconTile icon="wrench-clock" size={72} isFilled={isDark} />
+      <Typography variant="counter" color="onPrimary">
+        {t('common.appName')}
+      </Typography>
+      <Typography color="onPrimarySecondary" isCentered>
+        {t('auth.tagline')}
+      </Typography>
+    </Column>
+  );
+}
+
+function BrandBar(): ReactElement {
+  const navigation = useAppNavigation();
+  return (
+    <Row gap="md">
+      <IconButton
+        variant="header"
+        icon="chevron-left"
+        label={t('common.back')}
+        onPress={navigation.goBack}
+      />
+      <Typography variant="title" color="onPrimary">
+        {t('common.appName')}
+      </Typography>
+    </Row>
+  );
 }
 
 /** The frame of the screens before Home: the brand on a gradient, and a card that overlaps it. */
-export function BrandedLayout({ title, children, footer }: Props): ReactElement {
+export function BrandedLayout({
+  title,
+  children,
+  footer,
+  hasBackButton = false,
+}: Props): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { Gradient } = usePlatform();
-  const { headerGradient, isDark } = useTheme();
+  const { headerGradient } = useTheme();
   return (
     <Screen>
       <ScreenStatusBar isOnDark />
@@ -29,14 +78,11 @@ export function BrandedLayout({ title, children, footer }: Props): ReactElement 
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
-        <Gradient colors={headerGradient} style={[styles.brand, { paddingTop: insets.top + 56 }]}>
-          <IconTile icon="wrench-clock" size={72} isFilled={isDark} />
-          <Typography variant="counter" color="onPrimary">
-            {t('common.appName')}
-          </Typography>
-          <Typography color="onPrimarySecondary" isCentered>
-            {t('auth.tagline')}
-          </Typography>
+        <Gradient
+          colors={headerGradient}
+          style={[styles.header, { paddingTop: insets.top + spacing.md }]}
+        >
+          {hasBackButton ? <BrandBar /> : <Brand />}
         </Gradient>
         <View style={styles.card}>
           <Typography role="heading" variant="title">
@@ -54,9 +100,8 @@ export function BrandedLayout({ title, children, footer }: Props): ReactElement 
 
 const useStyles = createStyles(({ colors }) => ({
   content: { flexGrow: 1 },
-  brand: {
-    alignItems: 'center',
-    gap: spacing.sm,
+  brand: { paddingTop: 44 },
+  header: {
     paddingHorizontal: spacing.lg,
     paddingBottom: CARD_OVERLAP + spacing.xxxl,
     borderBottomLeftRadius: radius.sheet,

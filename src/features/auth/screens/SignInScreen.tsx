@@ -1,28 +1,26 @@
 import type { ReactElement } from 'react';
 
-import { Banner, Icon, Row, TextButton, Typography } from '../../../shared/components';
-import { formatServerAddress } from '../../../shared/domain/serverAddress';
+import { Banner, Row, TextButton } from '../../../shared/components';
 import { BoundTextField, SubmitControls } from '../../../shared/forms';
 import { t } from '../../../shared/i18n';
 import { BrandedLayout } from '../components/BrandedLayout';
+import { ServerAddressRow } from '../components/ServerAddressRow';
 import { ServerAddressSheet } from '../components/ServerAddressSheet';
 import { useSignInViewModel } from '../viewmodels/useSignInViewModel';
 
 export function SignInScreen(): ReactElement {
-  const { form, serverUrl, hasSessionEnded, isServerSheetOpen, setIsServerSheetOpen } =
-    useSignInViewModel();
+  const {
+    form,
+    hasSessionEnded,
+    isServerSheetOpen,
+    setIsServerSheetOpen,
+    openPasswordReset,
+    openInvitation,
+  } = useSignInViewModel();
   return (
     <BrandedLayout
       title={t('auth.signIn')}
-      footer={
-        <Row wrap justify="center">
-          <Icon name="server-network-outline" size={16} />
-          <Typography variant="caption" color="textSecondary">
-            {formatServerAddress(serverUrl) || t('auth.server.missing')}
-          </Typography>
-          <TextButton label={t('auth.server.change')} onPress={() => setIsServerSheetOpen(true)} />
-        </Row>
-      }
+      footer={<ServerAddressRow onEdit={() => setIsServerSheetOpen(true)} />}
     >
       {hasSessionEnded && <Banner tone="warning" message={t('auth.sessionEnded')} />}
       <BoundTextField
@@ -42,6 +40,10 @@ export function SignInScreen(): ReactElement {
         submitsOnReturn
       />
       <SubmitControls form={form} submitLabel={t('auth.signIn')} submitVariant="primary" />
+      <Row wrap gap="xl" justify="space-between">
+        <TextButton label={t('auth.resetRequest.link')} onPress={openPasswordReset} />
+        <TextButton label={t('auth.invitation.link')} onPress={openInvitation} />
+      </Row>
       {isServerSheetOpen && <ServerAddressSheet onClose={() => setIsServerSheetOpen(false)} />}
     </BrandedLayout>
   );

@@ -10,6 +10,18 @@ export function requestSession(
   return api.post('/auth/login', { body });
 }
 
+export function requestResetCode(api: ApiClient, email: string): Promise<void> {
+  return api.post('/auth/reset-request', { body: { email } });
+}
+
+/** Sets the password with an invitation or reset code. */
+export function confirmCode(
+  api: ApiClient,
+  body: Schemas['CodeConfirmationRequest'],
+): Promise<Schemas['Session']> {
+  return api.post('/auth/reset-confirm', { body });
+}
+
 /** Creates the organisation, and returns credentials whose user belongs to it. */
 export async function createOrganisation(
   session: Session,

@@ -1,28 +1,27 @@
 import { useState } from 'react';
 import { z } from 'zod';
 
-import { emailRule, type FormOf, useSubmitForm } from '../../../shared/forms';
+import { emailRule, type FormOf, passwordRule, useSubmitForm } from '../../../shared/forms';
 import { useAnonymousApi } from '../../../shared/hooks/useAnonymousApi';
-import { t } from '../../../shared/i18n';
+import { useAppNavigation } from '../../../shared/navigation/routes';
 import { useSessionControls } from '../../../shared/session/SessionContext';
 import { useDeviceSettings } from '../../../shared/settings/deviceSettings';
 import { requestSession } from '../services/sessionRequests';
 
-const signInSchema = z.object({
-  email: emailRule,
-  password: z.string().min(1, t('forms.required')),
-});
+const signInSchema = z.object({ email: emailRule, password: passwordRule });
 
 interface SignInViewModel {
   form: FormOf<typeof signInSchema>;
-  serverUrl: string;
   hasSessionEnded: boolean;
   isServerSheetOpen: boolean;
   setIsServerSheetOpen: (isOpen: boolean) => void;
+  openPasswordReset: () => void;
+  openInvitation: () => void;
 }
 
 export function useSignInViewModel(): SignInViewModel {
   const api = useAnonymousApi();
+  const navigation = useAppNavigation();
   const { serverUrl } = useDeviceSettings().settings;
   const { startSession, endedSessionEmail } = useSessionControls();
   const [isServerSheetOpen, setIsServerSheetOpen] = useState(serverUrl === '');
@@ -31,11 +30,25 @@ export function useSignInViewModel(): SignInViewModel {
     defaultValues: { email: endedSessionEmail ?? '', password: '' },
     save: async values => startSession({ ...(await requestSession(api, values)), serverUrl }),
   });
+
+  /** Until a server is chosen, the returned function asks for one instead of running `action`. */
+  function requireServer(action: () => void): () => void {
+    return serverUrl === '' ? () => setIsServerSheetOpen(true) : action;
+  }
+
   return {
-    form: serverUrl === '' ? { ...form, submit: () => setIsServerSheetOpen(true) } : form,
-    serverUrl,
+    form: { ...form, submit: requireServer(form.submit) },
     hasSessionEnded: endedSessionEmail !== null,
     isServerSheetOpen,
     setIsServerSheetOpen,
+    openPasswordReset: requireServer(() =>
+      navigation.navigate('PasswordReset', { email: form.getValues('email') }),
+    ),
+    openInvitation: requireServer(() =>
+      navigation.navigate('CodeConfirmation', {
+        purpose: 'invitation',
+        email: form.getValues('email'),
+      }),
+    ),
   };
 }
