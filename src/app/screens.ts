@@ -7,4 +7,8 @@ export { objectScreens } from '../features/objects';
 export { orderDetailScreens } from '../features/orderDetail';
 export { orderScreens } from '../features/orders';
 export { planScreens } from '../features/plans';
+export { menuScreens } from '../features/menu';
+export { orderDetailScreens } from '../features/orderDetail';
+export { orderScreens } from '../features/orders';
+export { settingsScreens } from '../features/settings';
 export { syncScreens } from '../features/sync';

@@ -1,0 +1,64 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Gesture, type PanGesture } from 'react-native-gesture-handler';
+import ReorderableList from 'react-native-reorderable-list';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import {
+  Column,
+  FlatHeader,
+  OfflineBanner,
+  Screen,
+  TextButton,
+  Typography,
+} from '../../../shared/components';
+import { t } from '../../../shared/i18n';
+import { spacing } from '../../../shared/theme';
+import { MenuEntryRow } from '../components/MenuEntryRow';
+import { useMenuSettingsViewModel } from '../viewmodels/useMenuSettingsViewModel';
+
+/** The list's default gesture also takes horizontal swipes, and so blocks the back swipe of iOS. */
+function createVerticalPanGesture(): PanGesture {
+  return Gesture.Pan().activeOffsetY([-10, 10]);
+}
+
+export function MenuSettingsScreen(): ReactElement {
+  const { entries, moveEntry, setEntryVisible, resetMenu } = useMenuSettingsViewModel();
+  const [panGesture] = useState(createVerticalPanGesture);
+  const paddingBottom = useSafeAreaInsets().bottom + spacing.lg;
+  return (
+    <Screen>
+      <FlatHeader
+        title={t('menu.title')}
+        accessory={<TextButton label={t('menu.reset')} onPress={resetMenu} />}
+      />
+      <ReorderableList
+        data={entries}
+        keyExtractor={entry => entry.id}
+        onReorder={moveEntry}
+        panGesture={panGesture}
+        contentContainerStyle={[styles.content, { paddingBottom }]}
+        ListHeaderComponent={
+          <Column gap="md" style={styles.introduction}>
+            <OfflineBanner behaviour="unavailable" />
+            <Typography color="textSecondary">{t('menu.hint')}</Typography>
+          </Column>
+        }
+        renderItem={({ item: entry, index }) => (
+          <MenuEntryRow
+            entry={entry}
+            index={index}
+            entryCount={entries.length}
+            onReorder={moveEntry}
+            onVisibilityChange={isVisible => setEntryVisible(entry.id, isVisible)}
+          />
+        )}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.lg },
+  introduction: { paddingVertical: spacing.md },
+});
