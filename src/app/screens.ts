@@ -10,5 +10,7 @@ export { planScreens } from '../features/plans';
 export { menuScreens } from '../features/menu';
 export { orderDetailScreens } from '../features/orderDetail';
 export { orderScreens } from '../features/orders';
+export { presetScreens } from '../features/presets';
 export { settingsScreens } from '../features/settings';
 export { syncScreens } from '../features/sync';
+export { userScreens } from '../features/users';

@@ -1,0 +1,71 @@
+export const users = {
+  title: 'Users',
+  search: 'Name, e-mail or role',
+  you: 'You',
+  statuses: { active: 'Active', invited: 'Invited', deactivated: 'Deactivated' },
+  counts: {
+    active: '{{count, number}} active',
+    invited: '{{count, number}} invited',
+    deactivated: '{{count, number}} deactivated',
+  },
+  noColleagues: {
+    title: 'Bring your team in',
+    message: 'Each person gets an e-mail with a code to join.',
+  },
+  name: 'Name',
+  role: 'Role',
+  roleDescriptions: {
+    technician: 'Completes work orders and records events.',
+    planner: 'Also manages objects, plans, orders and reports.',
+    admin: 'Can do everything, including users, codes and settings.',
+  },
+  invitation: {
+    title: 'Invite user',
+    name: 'Name (optional)',
+    emailHint: 'They get a code that is valid for 7 days.',
+    submit: 'Send invitation',
+    sent: 'Invitation sent',
+  },
+  editing: {
+    action: 'Change name or role',
+    title: 'Edit user',
+    ownRoleWarning: 'With another role you can no longer manage users, or change your role back.',
+    saved: 'User saved',
+  },
+  resending: {
+    action: 'Resend invitation',
+    description: 'Sends a new code. The old one stops working.',
+    done: 'New invitation sent',
+  },
+  revocation: {
+    action: 'Revoke invitation',
+    title: 'Revoke invitation?',
+    message:
+      'The code sent to {{email}} stops working, and their orders and plans become unassigned.',
+    confirm: 'Revoke',
+    done: 'Invitation revoked',
+  },
+  reactivation: {
+    action: 'Reactivate',
+    description: 'They can sign in again.',
+    invitationDescription: 'Sends a new invitation.',
+    done: 'User reactivated',
+  },
+  deactivation: {
+    action: 'Deactivate',
+    description: 'Ends their access and keeps their history.',
+    title: 'Deactivate user?',
+    message:
+      '{{name}} is signed out on every phone and cannot sign in or send waiting work. Their history stays, and you can reactivate them later.',
+    ownMessage: 'You are signed out on every phone. Only another administrator can reactivate you.',
+    assignedWork: 'Still assigned',
+    orders_one: '1 unfinished order',
+    orders_other: '{{count, number}} unfinished orders',
+    plans_one: '1 plan',
+    plans_other: '{{count, number}} plans',
+    workAction: 'What happens to this work?',
+    workActions: { reassign: 'Reassign', unassign: 'Unassign', keep: 'Leave as it is' },
+    newAssignee: 'Reassign to',
+    done: 'User deactivated',
+  },
+} as const;
