@@ -2,8 +2,10 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 
 import { openSocket } from '../../../src/shared/platform/native/openSocket';
 import type { PlatformAdapters } from '../../../src/shared/platform/PlatformAdapters';
+import { camera } from './camera';
 import { connectivity } from './connectivity';
 import { DatePicker } from './DatePicker';
+import { documentPicker, photoPicker } from './filePickers';
 import { files } from './files';
 import { Gradient } from './Gradient';
 import { notifications } from './notifications';
@@ -18,6 +20,9 @@ export function createBrowserAdapters(): PlatformAdapters {
     connectivity,
     files,
     sharing,
+    camera,
+    photoPicker,
+    documentPicker,
     notifications,
     openSocket,
     uncaughtErrors,

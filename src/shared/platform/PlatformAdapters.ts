@@ -3,8 +3,11 @@ import type { ComponentType, ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { GradientColors } from '../theme/colors';
+import type { Camera } from './Camera';
+import type { DocumentPicker } from './DocumentPicker';
 import type { OpenSocket } from './LiveSocket';
 import type { Notifications } from './Notifications';
+import type { PhotoPicker } from './PhotoPicker';
 import type { UncaughtErrors } from './UncaughtErrors';
 
 export interface KeyValueStorage {
@@ -39,10 +42,23 @@ export interface LocalFile {
   uri: string;
 }
 
+export interface PickedFile extends LocalFile {
+  /** 0 if the file's provider does not report it. */
+  byteSize: number;
+}
+
+/** The system and a sign-out may empty `downloads`. Neither touches `uploads`. */
+export type FileDirectory = 'downloads' | 'uploads';
+
 export interface FileStore {
   /** Writes to the download cache, which the system may empty. */
   saveDownload(content: FileContent): Promise<LocalFile>;
   removeDownloads(): Promise<void>;
+  /** Resolves to the copy's URI. Persist only `name`: iOS moves the app's directory on update. */
+  saveCopy(sourceUri: string, directory: FileDirectory, name: string): Promise<string>;
+  /** Resolves to null if the file does not exist. */
+  findUri(directory: FileDirectory, name: string): Promise<string | null>;
+  removeCopy(directory: FileDirectory, name: string): Promise<void>;
   appendToForm(form: FormData, fieldName: string, file: LocalFile): Promise<void>;
 }
 
@@ -73,6 +89,9 @@ export interface PlatformAdapters {
   connectivity: Connectivity;
   files: FileStore;
   sharing: Sharing;
+  camera: Camera;
+  photoPicker: PhotoPicker;
+  documentPicker: DocumentPicker;
   notifications: Notifications;
   openSocket: OpenSocket;
   uncaughtErrors: UncaughtErrors;

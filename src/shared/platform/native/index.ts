@@ -2,12 +2,15 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 
 import type { PlatformAdapters } from '../PlatformAdapters';
+import { createCamera } from './camera';
 import { createConnectivity } from './connectivity';
 import { DatePicker } from './DatePicker';
+import { documentPicker } from './documentPicker';
 import { files } from './files';
 import { Gradient } from './Gradient';
 import { createNotifications } from './notifications';
 import { openSocket } from './openSocket';
+import { photoPicker } from './photoPicker';
 import { sharing } from './sharing';
 import { tokenStorage } from './tokenStorage';
 import { uncaughtErrors } from './uncaughtErrors';
@@ -19,6 +22,9 @@ export function createNativeAdapters(): PlatformAdapters {
     connectivity: createConnectivity(),
     files,
     sharing,
+    camera: createCamera(),
+    photoPicker,
+    documentPicker,
     notifications: createNotifications(),
     openSocket,
     uncaughtErrors,
