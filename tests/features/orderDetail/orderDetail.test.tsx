@@ -93,7 +93,7 @@ describe('checklist', () => {
 
     await pressButton('Save');
 
-    expect(screen.getByText('Check oil level: Sight glass empty')).toBeOnTheScreen();
+    expect(screen.getByText('Check oil level – Sight glass empty')).toBeOnTheScreen();
   });
 
   it('shows the previous reading of a measurement step', async () => {

@@ -1,8 +1,8 @@
 import { parseISO } from 'date-fns/parseISO';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import type { Schemas, WorkOrder } from '../../../shared/api/types';
-import { ActionSheet, IconButton, type SheetAction, useToast } from '../../../shared/components';
+import { ActionSheet, type SheetAction, useToast } from '../../../shared/components';
 import { UserPickerSheet } from '../../../shared/components/records/UserPicker';
 import { toIsoDate } from '../../../shared/domain/dates';
 import { isUnfinished } from '../../../shared/domain/orders';
@@ -24,21 +24,24 @@ function useServerActionBlocker(order: WorkOrder): string | undefined {
   return order.number === null ? t('orderDetail.notYetSynced') : undefined;
 }
 
+export type OrderSheetName = 'menu' | 'assignee' | 'dueDate' | 'cancellation';
+
 interface Props {
   order: WorkOrder;
+  sheet: OrderSheetName | null;
+  setSheet: (sheet: OrderSheetName | null) => void;
   onPrint: () => void;
   onEmail: () => void;
 }
 
-/** The "more" button of the header, and the sheets that it leads to. */
-export function OrderMenu({ order, onPrint, onEmail }: Props): ReactElement {
+/** The "more" menu, and the sheets that it leads to. */
+export function OrderMenu({ order, sheet, setSheet, onPrint, onEmail }: Props): ReactElement {
   const session = useSession();
   const navigation = useAppNavigation();
   const showToast = useToast();
   const { DatePicker } = usePlatform();
   const canPlan = useAppSelector(selectCanPlan);
   const disabledReason = useServerActionBlocker(order);
-  const [sheet, setSheet] = useState<'menu' | 'assignee' | 'dueDate' | 'cancellation' | null>(null);
   const closeSheet = (): void => setSheet(null);
 
   const update = useAction(async (changes: Schemas['PatchedWorkOrderRequest']) => {
@@ -88,12 +91,6 @@ export function OrderMenu({ order, onPrint, onEmail }: Props): ReactElement {
 
   return (
     <>
-      <IconButton
-        variant="header"
-        icon="dots-horizontal"
-        label={t('common.moreActions')}
-        onPress={() => setSheet('menu')}
-      />
       {sheet === 'menu' && (
         <ActionSheet title={t('orderDetail.genericTitle')} actions={actions} onClose={closeSheet} />
       )}

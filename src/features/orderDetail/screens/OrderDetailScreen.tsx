@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import type { WorkOrder } from '../../../shared/api/types';
 import {
@@ -23,7 +23,7 @@ import { CompletionBar } from '../components/CompletionBar';
 import { OrderEvents } from '../components/OrderEvents';
 import { OrderHeader } from '../components/OrderHeader';
 import { OrderLog } from '../components/OrderLog';
-import { OrderMenu } from '../components/OrderMenu';
+import { OrderMenu, type OrderSheetName } from '../components/OrderMenu';
 import { OrderNotices } from '../components/OrderNotices';
 import { RecipientGroupSheet } from '../components/RecipientGroupSheet';
 import { useCompletionViewModel } from '../viewmodels/useCompletionViewModel';
@@ -36,6 +36,7 @@ function OrderContent({ order }: { order: WorkOrder }): ReactElement {
   const email = useEmailViewModel(order);
   const printOrders = usePrintOrders();
   const printOrder = (): void => printOrders.run([order]);
+  const [sheet, setSheet] = useState<OrderSheetName | null>(null);
   const isReadOnly = !isUnfinished(order);
 
   const headerActions = (
@@ -48,10 +49,11 @@ function OrderContent({ order }: { order: WorkOrder }): ReactElement {
           onPress={printOrder}
         />
       )}
-      <OrderMenu
-        order={order}
-        onPrint={printOrder}
-        onEmail={() => email.setIsGroupSheetOpen(true)}
+      <IconButton
+        variant="header"
+        icon="dots-horizontal"
+        label={t('common.moreActions')}
+        onPress={() => setSheet('menu')}
       />
     </>
   );
@@ -88,6 +90,13 @@ function OrderContent({ order }: { order: WorkOrder }): ReactElement {
         <OrderLog order={order} />
       </DetailContent>
       {!isReadOnly && <CompletionBar order={order} {...completion} />}
+      <OrderMenu
+        order={order}
+        sheet={sheet}
+        setSheet={setSheet}
+        onPrint={printOrder}
+        onEmail={() => email.setIsGroupSheetOpen(true)}
+      />
       {email.isGroupSheetOpen && (
         <RecipientGroupSheet
           currentGroupId={order.recipientGroupId}

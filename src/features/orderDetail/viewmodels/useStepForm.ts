@@ -44,7 +44,7 @@ export function useStepForm(
         offerFaultEntry({
           objectId,
           workOrderId: orderId,
-          description: `${step.text}: ${note}`,
+          description: `${step.text} – ${note}`,
           hasFollowUp: true,
         });
       }

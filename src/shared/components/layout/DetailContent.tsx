@@ -13,7 +13,10 @@ export function useHasRoomForFixedHeader(): boolean {
   return height / fontScale >= MIN_FIXED_HEADER_WINDOW_HEIGHT;
 }
 
-/** A tall header and a body with pull to refresh. The header scrolls too where room is short. */
+/**
+ * A tall header and a body with pull to refresh. The header scrolls too where room is short. It
+ * mounts anew when that changes, so it must hold no state.
+ */
 export function DetailContent(props: { header: ReactElement; children: ReactNode }): ReactElement {
   const isHeaderFixed = useHasRoomForFixedHeader();
   const refresh = useSyncRefresh();
