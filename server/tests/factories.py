@@ -120,6 +120,7 @@ class OrderFactory(RecordFactory):
     object = build_related(ObjectFactory)
     title = "Replace intake filter"
     due_date = date(2027, 3, 1)
+    created_at = datetime(2020, 1, 1, tzinfo=UTC)
 
 
 class ObjectChangeFactory(RecordFactory):

@@ -9,7 +9,7 @@ from wrenchline.events.models import Event
 from wrenchline.history.entries import EntrySources, EntryType
 from wrenchline.objects.models import MaintenanceObject
 from wrenchline.orders.models import WorkOrder
-from wrenchline.resources.calibration import list_calibrations
+from wrenchline.plans.calibration import list_calibrations
 from wrenchline.resources.models import Resource
 
 

@@ -77,7 +77,7 @@ def complete_order(write: WriteTransaction, order: WorkOrder, entry: FieldEntry)
         received_at=write.now,
         to_print=False,
     )
-    _reschedule_from_completion(write, order, min(entry.recorded_at, write.now))
+    _reschedule_from_completion(write, order, entry.recorded_at)
     if order.is_calibration:
         refresh_calibration(write, order.object)
 
@@ -122,6 +122,9 @@ def _reschedule_from_completion(
     plan = order.plan
     if plan is None or plan.schedule_basis != ScheduleBasis.COMPLETION_DATE:
         return
+    # A device time outside the order's lifetime comes from a wrong clock.
+    if not order.created_at <= completed_at <= write.now:
+        completed_at = write.now
     # After a cancellation the plan may have generated a newer order, which now sets the date.
     if not plan.orders.filter(number__gt=order.number).exists():
         completion_day = write.organisation.get_local_date(completed_at)

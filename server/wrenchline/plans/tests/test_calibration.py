@@ -125,6 +125,15 @@ def test_older_calibration_that_arrives_late_does_not_replace_a_failure(gauge, c
     assert get_calibration(gauge) == ("failed", None)
 
 
+def test_clock_set_to_1970_does_not_hide_a_failed_calibration(gauge, create_plan):
+    create_plan({})
+    record_calibration(gauge, "2027-03-08T09:00Z")
+
+    record_calibration(gauge, "1970-01-01T00:00Z", has_failed_step=True)
+
+    assert get_calibration(gauge) == ("failed", None)
+
+
 def test_future_device_time_does_not_extend_the_calibration(gauge, create_plan):
     create_plan({})
 

@@ -40,8 +40,9 @@ def test_offline_completion_counts_from_the_device_time(order):
     assert get_next_due() == "2027-04-09"
 
 
-def test_future_device_time_counts_as_the_time_of_receipt(order):
-    complete_order(order, device_time="2031-01-01T00:00Z")
+@pytest.mark.parametrize("device_time", ["2031-01-01T00:00Z", "1970-01-01T00:00Z"])
+def test_impossible_device_time_counts_as_the_time_of_receipt(order, device_time):
+    complete_order(order, device_time)
 
     assert get_next_due() == "2027-04-11"
 
