@@ -48,7 +48,7 @@ interface Props {
 export function ObjectHeader({ object, onOpenMenu }: Props): ReactElement {
   const today = useAppSelector(selectToday);
   const locationPath = useAppSelector(state => selectLocationPath(state, object));
-  const nextDueDate = useAppSelector(state => selectNextDueDate(state, object.id));
+  const nextDueDate = useAppSelector(state => selectNextDueDate(state, object));
   const lastEventAt = useAppSelector(state => selectLastEventAt(state, object));
   return (
     <GradientHeader

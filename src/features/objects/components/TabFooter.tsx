@@ -41,7 +41,7 @@ interface Props {
 /** What follows the items of the current tab, or replaces them if there are none. */
 export function TabFooter({ objectId, canAddChild, viewModel }: Props): ReactElement | null {
   const navigation = useAppNavigation();
-  const { tab, items, historyPages } = viewModel;
+  const { tab, items, historyPages, trendQuery } = viewModel;
   const isEmpty = useAppSelector(selectIsReplicaComplete) && items.length === 0;
   const addChildButton: ButtonProps = {
     label: t('objects.actions.addChild'),
@@ -61,5 +61,10 @@ export function TabFooter({ objectId, canAddChild, viewModel }: Props): ReactEle
         return <EmptyTab tab={tab} action={canAddChild ? addChildButton : undefined} />;
       }
       return canAddChild ? <Button variant="secondary" {...addChildButton} /> : null;
+    case 'trends':
+      if (isEmpty && trendQuery.status === 'success') {
+        return <EmptyTab tab={tab} />;
+      }
+      return <OlderRecordsStatus subject={tab} query={trendQuery} />;
   }
 }

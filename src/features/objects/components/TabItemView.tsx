@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { MaintenanceObject } from '../../../shared/api/types';
 import { CardSegment, ListRow, Row } from '../../../shared/components';
@@ -8,8 +9,10 @@ import { CalibrationPill, ObjectStatusPill } from '../../../shared/components/re
 import { t } from '../../../shared/i18n';
 import { joinDetails } from '../../../shared/i18n/formatRecords';
 import { useAppNavigation } from '../../../shared/navigation/routes';
+import { spacing } from '../../../shared/theme';
 import type { TabItem } from '../viewmodels/useObjectDetailViewModel';
 import { TimelineRow } from './TimelineRow';
+import { TrendCard } from './TrendCard';
 
 function ChildRow({ child }: { child: MaintenanceObject }): ReactElement {
   const navigation = useAppNavigation();
@@ -52,5 +55,15 @@ export function TabItemView({ item, ...position }: Props): ReactElement {
           <ChildRow child={item.child} />
         </CardSegment>
       );
+    case 'trend':
+      return (
+        <View style={!position.isFirst && styles.spaced}>
+          <TrendCard trend={item.trend} />
+        </View>
+      );
   }
 }
+
+const styles = StyleSheet.create({
+  spaced: { paddingTop: spacing.md },
+});

@@ -46,6 +46,10 @@ export function parseServerEntry(serverEntry: ServerEntry): HistoryEntry {
   return { ...entry, serverDetails: { resources, attachmentCount } };
 }
 
+export function isVoided(entry: HistoryEntry): boolean {
+  return entry.type === 'event' && entry.record.voidedAt !== null;
+}
+
 /** Returns whether the replica, which starts at the timestamp `windowStart`, holds `entry` whole. */
 export function isReplicated(entry: HistoryEntry, windowStart: number): boolean {
   const receivedAt = entry.type === 'change' ? entry.at : entry.record.receivedAt;

@@ -56,14 +56,13 @@ export const selectStoredEntries = createSelector(
   ],
 );
 
-export const selectNextDueDate = createSelector(
-  [selectOrdersOfObject, selectPlansOfObject],
-  (orders, plans) =>
-    [
-      ...orders.filter(isUnfinished).map(order => order.dueDate),
-      ...plans.filter(plan => plan.active).map(plan => plan.nextDue),
-    ].sort()[0],
-);
+export function selectNextDueDate(state: RootState, object: MaintenanceObject): string | undefined {
+  const orders = selectOrdersOfObject(state, object.id).filter(isUnfinished);
+  const plans = selectPlansOfObject(state, object.id).filter(
+    plan => plan.active && object.status !== 'retired',
+  );
+  return [...orders.map(order => order.dueDate), ...plans.map(plan => plan.nextDue)].sort()[0];
+}
 
 /** The timestamp from which the replica holds all closed orders, events and changes. */
 export const selectWindowStart = (state: RootState): number => state.status.now - HISTORY_WINDOW_MS;

@@ -2,9 +2,11 @@ import { useMemo, useState } from 'react';
 
 import type { MaintenanceObject, MaintenancePlan } from '../../../shared/api/types';
 import type { Option } from '../../../shared/components';
+import type { ServerQuery } from '../../../shared/hooks/useServerQuery';
 import { t } from '../../../shared/i18n';
 import { useAppSelector } from '../../../shared/store/hooks';
 import { buildTimeline, mergeEntries, type TimelineItem } from '../domain/history';
+import type { Trend } from '../domain/trends';
 import { fetchHistoryPage } from '../services/historyRequests';
 import {
   selectChildren,
@@ -13,15 +15,17 @@ import {
   selectWindowStart,
 } from './objectSelectors';
 import { type EntryPages, useEntryPages } from './useEntryPages';
+import { useTrends } from './useTrends';
 
-const TABS = ['history', 'plans', 'children'] as const;
+const TABS = ['history', 'plans', 'children', 'trends'] as const;
 
 export type DetailTab = (typeof TABS)[number];
 
 export type TabItem =
   | ({ kind: 'history' } & TimelineItem)
   | { kind: 'plan'; id: string; plan: MaintenancePlan }
-  | { kind: 'child'; id: string; child: MaintenanceObject };
+  | { kind: 'child'; id: string; child: MaintenanceObject }
+  | { kind: 'trend'; id: string; trend: Trend };
 
 export interface ObjectDetailViewModel {
   tab: DetailTab;
@@ -29,6 +33,7 @@ export interface ObjectDetailViewModel {
   tabOptions: Option<DetailTab>[];
   items: TabItem[];
   historyPages: EntryPages;
+  trendQuery: ServerQuery<unknown>;
 }
 
 export function useObjectDetailViewModel(objectId: string): ObjectDetailViewModel {
@@ -39,6 +44,7 @@ export function useObjectDetailViewModel(objectId: string): ObjectDetailViewMode
   const windowStart = useAppSelector(selectWindowStart);
   const historyPages = useEntryPages(objectId, fetchHistoryPage);
   const serverEntries = historyPages.entries;
+  const { trends, trendQuery } = useTrends(objectId, tab === 'trends');
 
   const items = useMemo((): TabItem[] => {
     switch (tab) {
@@ -50,8 +56,10 @@ export function useObjectDetailViewModel(objectId: string): ObjectDetailViewMode
         return plans.map(plan => ({ kind: 'plan', id: plan.id, plan }));
       case 'children':
         return children.map(child => ({ kind: 'child', id: child.id, child }));
+      case 'trends':
+        return trends.map(trend => ({ kind: 'trend', id: trend.id, trend }));
     }
-  }, [tab, storedEntries, serverEntries, windowStart, plans, children]);
+  }, [tab, storedEntries, serverEntries, windowStart, plans, children, trends]);
 
   const itemCounts: Partial<Record<DetailTab, number>> = {
     plans: plans.length,
@@ -62,5 +70,5 @@ export function useObjectDetailViewModel(objectId: string): ObjectDetailViewMode
     const itemCount = itemCounts[value];
     return { value, label: itemCount ? `${label} ${itemCount}` : label };
   });
-  return { tab, setTab, tabOptions, items, historyPages };
+  return { tab, setTab, tabOptions, items, historyPages, trendQuery };
 }
