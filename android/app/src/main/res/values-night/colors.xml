@@ -1,0 +1,3 @@
+<resources>
+    <color name="background">#0b1020</color>
+</resources>
