@@ -1,5 +1,6 @@
 """Parses the mapped cells of a sheet, without access to the database."""
 
+import re
 from collections import defaultdict
 from collections.abc import Hashable, Iterable, Sequence
 from dataclasses import dataclass
@@ -15,6 +16,8 @@ from wrenchline.imports.text import clean_text
 FORMULA_ERRORS = frozenset(
     ["#DIV/0!", "#N/A", "#NAME?", "#NULL!", "#NUM!", "#REF!", "#SPILL!", "#VALUE!"]
 )
+# A spreadsheet program saves a long number to CSV like this, and drops its last digits.
+SCIENTIFIC_NOTATION = re.compile(r"\d([.,]\d+)?[Ee]\+\d\d")
 WHOLE_ROW = ""
 """The key in `Row.errors` of an error that belongs to no field."""
 
@@ -75,10 +78,18 @@ def reject_duplicates(
 
 def _parse_cell(row: Row, field: ImportField, text: str) -> None:
     row.values[field.name] = text
-    if text in FORMULA_ERRORS:
-        row.add_error(field.name, "This cell holds a formula error. Correct it or empty it.")
-        return
     try:
+        _check_cell_is_intact(text)
         row.values[field.name] = field.parse_cell(text)
     except InvalidCellError as error:
         row.add_error(field.name, str(error))
+
+
+def _check_cell_is_intact(text: str) -> None:
+    if text in FORMULA_ERRORS:
+        raise InvalidCellError("This cell holds a formula error. Correct it or empty it.")
+    if SCIENTIFIC_NOTATION.fullmatch(text):
+        raise InvalidCellError(
+            "This number was shortened when the file was saved. "
+            "Format the column as text in the original, and save it again."
+        )

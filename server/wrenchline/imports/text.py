@@ -2,17 +2,22 @@
 
 import re
 import unicodedata
+from collections.abc import Mapping
+from typing import TypeVar
+
+ValueT = TypeVar("ValueT")
 
 # Control characters except tab and line feed, the zero-width space and the byte-order mark.
 INVISIBLE_CHARACTERS = re.compile("[\x00-\x08\x0c-\x1f\x7f-\x9f\u200b\ufeff]")
-LINE_BREAK = re.compile("\r\n?|[\x0b\u2028\u2029]")
+# Excel stores a carriage return as `_x000D_`, which openpyxl does not decode.
+LINE_BREAK = re.compile("(?:\r|_x000[Dd]_)\n?|[\x0b\u2028\u2029]")
 NO_BREAK_SPACE = re.compile("[\xa0\u2007\u202f]")
 TAB_OR_LINE_FEED = re.compile("[\t\n]")
 
 
 def clean_text(text: str) -> str:
     """Return `text` trimmed, in NFC, with plain spaces and line feeds."""
-    if text.isascii() and text.isprintable():
+    if text.isascii() and text.isprintable() and "_x" not in text:
         return text.strip()
     text = NO_BREAK_SPACE.sub(" ", LINE_BREAK.sub("\n", text))
     return unicodedata.normalize("NFC", INVISIBLE_CHARACTERS.sub("", text)).strip()
@@ -30,6 +35,14 @@ def build_lookup_key(text: str) -> str:
     """Return a key for a code, name or title that ignores letter case as PostgreSQL does."""
     # PostgreSQL lowers each character alone. Python differs from that for these two letters.
     return clean_line(text).replace("İ", "i").replace("Σ", "σ").lower()
+
+
+def find_by_code(values_by_key: Mapping[str, ValueT], reference: str) -> ValueT | None:
+    """Scripts write a numeric column with blanks as floats, so "1001.0" also finds "1001"."""
+    key = build_lookup_key(reference)
+    integer_key = key.removesuffix(".0")
+    is_float_reference = key not in values_by_key and integer_key.isdigit()
+    return values_by_key.get(integer_key if is_float_reference else key)
 
 
 def normalise_keyword(text: str) -> str:

@@ -14,14 +14,15 @@ from wrenchline.imports.objects.preview import build_tree_preview
 from wrenchline.imports.options import ImportOptions
 from wrenchline.imports.reading.sheets import Sheet
 from wrenchline.imports.results import ImportDetails
-from wrenchline.imports.rows import Outcome, Row
-from wrenchline.imports.text import clean_line, clean_text
+from wrenchline.imports.rows import WHOLE_ROW, Outcome, Row
+from wrenchline.imports.text import clean_line, clean_text, normalise_keyword
 from wrenchline.objects.models import CALIBRATABLE_TYPES, ChangeKind, MaintenanceObject
 from wrenchline.objects.services import log_change, update_object
 from wrenchline.plans.models import MaintenancePlan
 
 # The fields whose parsed value is stored as it is. `code` only identifies the object.
 VALUE_FIELD_NAMES = ("name", "type", "status", "manufacturer", "serial_no", "notes")
+TOTAL_KEYWORDS = {"total", "totals", "grandtotal", "summe", "gesamt"}
 
 
 class ObjectImporter:
@@ -38,6 +39,7 @@ class ObjectImporter:
         nodes = stored_nodes + [node for node in nodes_by_row.values() if node.record is None]
         for row, node in nodes_by_row.items():
             _check_values(row, node.record)
+        _check_last_row(self.rows[-1], nodes_by_row[self.rows[-1]])
         _check_calibrated_types(organisation, nodes_by_row)
         missing_parents = resolve_parents(nodes, nodes_by_row, self.options)
         check_ancestry(nodes + missing_parents)
@@ -70,9 +72,14 @@ def _check_values(row: Row, record: MaintenanceObject | None) -> None:
             row.add_error("name", "A new object needs a name.")
         return
     # A stored value stays valid, also one that reads like a formula error.
-    for field_name in row.errors.keys() & VALUE_FIELD_NAMES:
+    for field_name in row.errors.keys() & {"code", *VALUE_FIELD_NAMES}:
         if row.values[field_name] == getattr(record, field_name):
             del row.errors[field_name]
+
+
+def _check_last_row(row: Row, node: Node) -> None:
+    if node.record is None and TOTAL_KEYWORDS & set(map(normalise_keyword, (node.code, node.name))):
+        row.errors = {WHOLE_ROW: "This looks like a totals row. Remove it, or skip invalid rows."}
 
 
 def _check_calibrated_types(organisation: Organisation, nodes_by_row: dict[Row, Node]) -> None:

@@ -7,7 +7,7 @@ from wrenchline.imports.objects.nodes import Node
 from wrenchline.imports.objects.parsing import PARENT_FIELD_NAMES, generate_code
 from wrenchline.imports.options import ImportOptions
 from wrenchline.imports.rows import Row
-from wrenchline.imports.text import build_lookup_key
+from wrenchline.imports.text import build_lookup_key, find_by_code
 
 
 class NodeIndex:
@@ -23,13 +23,10 @@ class NodeIndex:
 
     def find_parents(self, row: Row, child: Node) -> list[Node]:
         """Return the parent of `child`, none if it is missing, or two if its name is ambiguous."""
-        if "parent" not in row.values:
-            return self._find_by_name(row.values["parent_name"], child)
-        if parent := self.nodes_by_code.get(build_lookup_key(row.values["parent"])):
+        code, name = _get_reference(row)
+        if code and (parent := find_by_code(self.nodes_by_code, code)):
             return [parent]
-        if "parent_name" in row.values:
-            return []
-        return self._find_by_name(row.values["parent"], child)
+        return self._find_by_name(name, child) if code in ("", name) else []
 
     def _find_by_name(self, name: str, child: Node) -> list[Node]:
         key = build_lookup_key(name)
@@ -63,10 +60,15 @@ def _names_parent(row: Row) -> bool:
     return _count_parent_values(row) > 0 and row.errors.keys().isdisjoint(PARENT_FIELD_NAMES)
 
 
-def _build_missing_parent(row: Row, parent_type: str) -> Node:
+def _get_reference(row: Row) -> tuple[str, str]:
+    """Return the parent's code and name. A `parent` value alone can be either, so it is both."""
     code = row.values.get("parent", "")
-    name = row.values.get("parent_name", code)
-    is_name_only = not code or ("parent_name" not in row.values and len(code) > MAX_CODE_LENGTH)
+    return code, row.values.get("parent_name", code)
+
+
+def _build_missing_parent(row: Row, parent_type: str) -> Node:
+    code, name = _get_reference(row)
+    is_name_only = not code or (code == name and len(code) > MAX_CODE_LENGTH)
     return Node(generate_code({"parent": name}) if is_name_only else code, name, parent_type)
 
 

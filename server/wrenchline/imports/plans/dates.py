@@ -66,6 +66,8 @@ def parse_date_cell(text: str) -> DateCell:
         for order, formats in FORMATS_BY_ORDER.items()
         if (parsed_date := _parse_date(normalised_text, formats))
     }
+    if not dates_by_order and text.isdigit():
+        raise InvalidCellError("This is a number. Format the column as dates and save it again.")
     if not dates_by_order:
         raise InvalidCellError("This is not a date. Write it like 2027-03-31 or 31 Mar 2027.")
     if not all(MIN_DATE <= parsed_date <= MAX_DATE for parsed_date in dates_by_order.values()):

@@ -11,11 +11,11 @@ from wrenchline.imports.batches import batch_writes
 from wrenchline.imports.options import ImportOptions
 from wrenchline.imports.plans.fields import PLAN_FIELDS
 from wrenchline.imports.plans.parsing import parse_plan_rows
-from wrenchline.imports.plans.references import ObjectSummary, ReferenceIndex
+from wrenchline.imports.plans.references import ObjectSummary, ReferenceIndex, build_plan_key
 from wrenchline.imports.plans.steps import merge_steps
 from wrenchline.imports.reading.sheets import Sheet
 from wrenchline.imports.results import ImportDetails, PlanEntry
-from wrenchline.imports.rows import Outcome, Row
+from wrenchline.imports.rows import Outcome, Row, reject_duplicates
 from wrenchline.objects.models import ChangeKind, ObjectStatus
 from wrenchline.objects.services import log_change
 from wrenchline.orders.models import UNFINISHED_STATUSES, WorkOrder
@@ -54,8 +54,15 @@ class PlanImporter:
     def compare_records(self, organisation: Organisation) -> ImportDetails:
         references = ReferenceIndex(organisation)
         today = organisation.get_today()
-        for row in self.rows:
-            if draft := self._build_draft(row, references, today):
+        objects_by_row = {
+            row: summary for row in self.rows if (summary := references.find_object(row))
+        }
+        keyed_rows = (
+            (build_plan_key(row, summary), row) for row, summary in objects_by_row.items()
+        )
+        reject_duplicates(keyed_rows, "title", "object and title")
+        for row, summary in objects_by_row.items():
+            if draft := self._build_draft(row, summary, references, today):
                 row.outcome = draft.outcome
                 self.drafts.append(draft)
         sorted_drafts = sorted(self.drafts, key=lambda draft: draft.outcome == Outcome.UNCHANGED)
@@ -76,11 +83,12 @@ class PlanImporter:
             if draft.changes and draft.plan.is_calibration:
                 refresh_calibration(write, draft.plan.object)
 
-    def _build_draft(self, row: Row, references: ReferenceIndex, today: date) -> PlanDraft | None:
-        summary = references.find_object(row)
-        stored_plan = references.find_plan(row, summary.id) if summary else None
+    def _build_draft(
+        self, row: Row, summary: ObjectSummary, references: ReferenceIndex, today: date
+    ) -> PlanDraft | None:
+        stored_plan = references.find_plan(row, summary)
         values = _collect_values(row, stored_plan, references)
-        if summary is None or row.errors:
+        if row.errors:
             return None
         if stored_plan:
             return _build_edit_draft(summary, stored_plan, values, today)

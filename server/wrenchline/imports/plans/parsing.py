@@ -5,8 +5,7 @@ from wrenchline.imports.plans.dates import resolve_dates
 from wrenchline.imports.plans.fields import PLAN_FIELDS
 from wrenchline.imports.plans.intervals import resolve_intervals
 from wrenchline.imports.reading.sheets import Sheet
-from wrenchline.imports.rows import Row, parse_rows, reject_duplicates
-from wrenchline.imports.text import build_lookup_key
+from wrenchline.imports.rows import Row, parse_rows
 
 
 def parse_plan_rows(sheet: Sheet, options: ImportOptions) -> list[Row]:
@@ -14,14 +13,9 @@ def parse_plan_rows(sheet: Sheet, options: ImportOptions) -> list[Row]:
     resolve_dates(rows, "start_date", options.date_order)
     interval_index = options.mapping.get("interval")
     resolve_intervals(rows, "" if interval_index is None else sheet.columns[interval_index].header)
-    keyed_rows = []
     for row in rows:
-        object_code, title = row.values.get("object"), row.values.get("title")
-        if not object_code:
+        if "object" not in row.values:
             row.add_error("object", "A plan needs the code of its object.")
-        if not title:
+        if "title" not in row.values:
             row.add_error("title", "A plan needs a title.")
-        if object_code and title:
-            keyed_rows.append(((build_lookup_key(object_code), build_lookup_key(title)), row))
-    reject_duplicates(keyed_rows, "title", "object and title")
     return rows

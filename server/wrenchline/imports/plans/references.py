@@ -10,7 +10,7 @@ from wrenchline.accounts.models import User
 from wrenchline.core.errors import build_error_body
 from wrenchline.core.models import Organisation
 from wrenchline.imports.rows import Row
-from wrenchline.imports.text import build_lookup_key
+from wrenchline.imports.text import build_lookup_key, find_by_code
 from wrenchline.objects.models import MaintenanceObject
 from wrenchline.plans.models import MaintenancePlan
 from wrenchline.plans.serializers import validate_active_user
@@ -21,6 +21,10 @@ class ObjectSummary(NamedTuple):
     code: str
     name: str
     status: str
+
+
+def build_plan_key(row: Row, summary: ObjectSummary) -> tuple[UUID, str]:
+    return summary.id, build_lookup_key(row.values.get("title", ""))
 
 
 class ReferenceIndex:
@@ -41,15 +45,13 @@ class ReferenceIndex:
             self.users_by_key[build_lookup_key(user.display_name)].add(user)
 
     def find_object(self, row: Row) -> ObjectSummary | None:
-        summary = self.objects_by_code.get(build_lookup_key(row.values.get("object", "")))
+        summary = find_by_code(self.objects_by_code, row.values.get("object", ""))
         if summary is None:
             row.add_error("object", "No object has this code. Import your objects first.")
         return summary
 
-    def find_plan(self, row: Row, object_id: UUID) -> MaintenancePlan | None:
-        plans = self.plans_by_key.get(
-            (object_id, build_lookup_key(row.values.get("title", ""))), []
-        )
+    def find_plan(self, row: Row, summary: ObjectSummary) -> MaintenancePlan | None:
+        plans = self.plans_by_key.get(build_plan_key(row, summary), [])
         if len(plans) > 1:
             row.add_error("title", "This object has several plans with this title. Rename one.")
         return plans[0] if plans else None

@@ -16,8 +16,6 @@ from wrenchline.imports.reading.headers import Cells
 EXCEL_MAX_ROW_COUNT = 1_048_576
 EXCEL_SIGNIFICANT_DIGITS = 15
 
-# Excel writes a carriage return as `_x000D_`, which openpyxl does not decode.
-ESCAPED_LINE_BREAK = re.compile("_x000[ABD]_\n?", re.IGNORECASE)
 # A number format that pads with zeros after an optional literal, such as `00000` or `"EQ-"0000`.
 PADDED_NUMBER_FORMAT = re.compile(r'(?P<prefix>(?:"[^"]*"|\\.)*)(?P<zeros>0+)')
 LITERAL_MARKER = re.compile(r'["\\]')
@@ -82,7 +80,7 @@ def _format_cell(cell: Any) -> str:
     if value is None:
         return ""
     if isinstance(value, str):
-        return ESCAPED_LINE_BREAK.sub("\n", value)
+        return value
     if cell.data_type == "n":
         return _format_number(value, cell.number_format)
     if isinstance(value, datetime) and value.time() == time.min:

@@ -81,6 +81,16 @@ def test_empty_cells_erase_nothing(object_client, create_object):
     assert get_counts(result) == {"unchanged": 1}
 
 
+def test_rows_that_change_different_fields_keep_their_other_values(object_client, create_object):
+    create_object(code="M1", name="Lathe", notes="Leaks")
+    create_object(code="M2", name="Mill", notes="Loud")
+
+    object_client.commit_file("code,name,notes\nM1,Renamed,\nM2,,Quiet")
+
+    assert get_stored_values("name") == {"M1": "Renamed", "M2": "Mill"}
+    assert get_stored_values("notes") == {"M1": "Leaks", "M2": "Quiet"}
+
+
 def test_default_type_applies_only_to_new_objects_without_a_type(object_client, machine):
     content = "code,name,type\nM1,Renamed,\nT1,Wrench,\nS1,Works,SITE"
 
@@ -128,6 +138,20 @@ def test_repeated_code_is_an_error_that_names_both_rows(object_client):
 )
 def test_invalid_value_is_reported_with_its_cause(object_client, header, value, expected_message):
     assert object_client.list_errors(f"name,{header}\nLathe,{value}") == [(2, expected_message)]
+
+
+@pytest.mark.parametrize("serial_no", ["8.93901E+18", "8,93901E+18"])
+def test_number_that_lost_its_digits_is_invalid(object_client, serial_no):
+    [(_, message)] = object_client.list_errors(f"name;serial\nModem;{serial_no}")
+
+    assert message.startswith("This number was shortened when the file was saved.")
+
+
+@pytest.mark.parametrize("cells", ["Total,,80", ",Total:,80"])
+def test_totals_row_does_not_become_an_object(object_client, cells):
+    assert object_client.list_errors(f"code,name,price\nM1,Lathe,80\n{cells}") == [
+        (3, "This looks like a totals row. Remove it, or skip invalid rows.")
+    ]
 
 
 def test_error_list_is_limited_but_counted_in_full(object_client):

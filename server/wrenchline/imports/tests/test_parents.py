@@ -35,6 +35,18 @@ def test_code_takes_precedence_over_a_name(object_client):
     assert get_parent_codes()["M1"] == "NORTH"
 
 
+def test_parent_code_written_as_a_float_finds_the_whole_number(object_client):
+    object_client.commit_file("code,name,parent\n1000,Hall,\n1001,Lathe,1000.0")
+
+    assert get_parent_codes()["1001"] == "1000"
+
+
+def test_code_that_ends_in_point_zero_stays_distinct(object_client):
+    object_client.commit_file("code,name,parent\n1,Works,\n1.0,Hall,1\n1.0.1,Lathe,1.0")
+
+    assert get_parent_codes() == {"1": None, "1.0": "1", "1.0.1": "1.0"}
+
+
 def test_child_may_have_the_name_of_its_parent(object_client):
     object_client.commit_file("code,name,parent\nP1,Press,\nP2,Press,Press")
 

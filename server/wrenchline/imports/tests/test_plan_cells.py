@@ -75,11 +75,16 @@ def test_unambiguous_date_is_the_same_in_both_orders(text):
 
 
 @pytest.mark.parametrize(
-    "text", ["31/02/2027", "2027-13-01", "March 2027", "3/4", "46450", "soon", "1899-12-31"]
+    "text", ["31/02/2027", "2027-13-01", "March 2027", "3/4", "soon", "1899-12-31"]
 )
 def test_impossible_or_incomplete_date_is_invalid(text):
     with pytest.raises(InvalidCellError):
         parse_date_cell(text)
+
+
+def test_serial_date_asks_for_a_date_format():
+    with pytest.raises(InvalidCellError, match="Format the column as dates"):
+        parse_date_cell("46450")
 
 
 @pytest.mark.parametrize(
