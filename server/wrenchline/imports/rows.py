@@ -4,6 +4,7 @@ import re
 from collections import defaultdict
 from collections.abc import Hashable, Iterable, Sequence
 from dataclasses import dataclass
+from functools import lru_cache, partial
 from typing import Any
 
 from django.db import models
@@ -13,6 +14,7 @@ from wrenchline.imports.mapping import ColumnMapping
 from wrenchline.imports.reading.sheets import Sheet
 from wrenchline.imports.text import clean_text
 
+CELL_CACHE_SIZE = 4096
 FORMULA_ERRORS = frozenset(
     ["#DIV/0!", "#N/A", "#NAME?", "#NULL!", "#NUM!", "#REF!", "#SPILL!", "#VALUE!"]
 )
@@ -44,7 +46,12 @@ class Row:
 
 def parse_rows(sheet: Sheet, fields: Sequence[ImportField], mapping: ColumnMapping) -> list[Row]:
     """Return one `Row` for each data row of `sheet`, in the same order."""
-    mapped_fields = [(field, mapping[field.name]) for field in fields if field.name in mapping]
+    # Most columns repeat a few values, which the cache parses once and stores once.
+    parsers_by_name = {
+        field.name: lru_cache(CELL_CACHE_SIZE)(partial(_parse_cell, field))
+        for field in fields
+        if field.name in mapping
+    }
     rows = []
     for row_index, row_number in enumerate(sheet.row_numbers):
         cells = sheet.get_cells(row_index)
@@ -55,9 +62,15 @@ def parse_rows(sheet: Sheet, fields: Sequence[ImportField], mapping: ColumnMappi
                 "This row has more cells than there are column names. "
                 "Put quotation marks around text that contains the separator.",
             )
-        for field, column_index in mapped_fields:
-            if text := clean_text(cells[column_index]):
-                _parse_cell(row, field, text)
+        for field_name, parse_cell in parsers_by_name.items():
+            cell = cells[mapping[field_name]]
+            try:
+                value = parse_cell(cell)
+            except InvalidCellError as error:
+                value = clean_text(cell)
+                row.add_error(field_name, str(error))
+            if value is not None:
+                row.values[field_name] = value
         rows.append(row)
     return rows
 
@@ -76,16 +89,9 @@ def reject_duplicates(
             row.add_error(field_name, message)
 
 
-def _parse_cell(row: Row, field: ImportField, text: str) -> None:
-    row.values[field.name] = text
-    try:
-        _check_cell_is_intact(text)
-        row.values[field.name] = field.parse_cell(text)
-    except InvalidCellError as error:
-        row.add_error(field.name, str(error))
-
-
-def _check_cell_is_intact(text: str) -> None:
+def _parse_cell(field: ImportField, cell: str) -> Any:
+    """Return None for an empty cell."""
+    text = clean_text(cell)
     if text in FORMULA_ERRORS:
         raise InvalidCellError("This cell holds a formula error. Correct it or empty it.")
     if SCIENTIFIC_NOTATION.fullmatch(text):
@@ -93,3 +99,4 @@ def _check_cell_is_intact(text: str) -> None:
             "This number was shortened when the file was saved. "
             "Format the column as text in the original, and save it again."
         )
+    return field.parse_cell(text) if text else None

@@ -2,6 +2,9 @@ from wrenchline.core.limits import MAX_CODE_LENGTH, MAX_NAME_LENGTH, MAX_TEXT_LE
 from wrenchline.imports.fields import ChoiceParser, ImportField, TextParser
 from wrenchline.objects.models import ObjectStatus, ObjectType
 
+# The fields whose parsed value is stored as it is. `code` only identifies the object.
+VALUE_FIELD_NAMES = ("name", "type", "status", "manufacturer", "serial_no", "notes")
+
 TYPE_SYNONYMS = {
     ObjectType.SITE: "Standort",
     ObjectType.BUILDING: "Gebäude",

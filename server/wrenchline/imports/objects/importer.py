@@ -6,7 +6,7 @@ from wrenchline.core.models import Organisation
 from wrenchline.core.transactions import WriteTransaction
 from wrenchline.imports.batches import batch_writes
 from wrenchline.imports.objects.ancestry import check_ancestry
-from wrenchline.imports.objects.fields import OBJECT_FIELDS
+from wrenchline.imports.objects.fields import OBJECT_FIELDS, VALUE_FIELD_NAMES
 from wrenchline.imports.objects.nodes import Node, load_stored_nodes, match_rows
 from wrenchline.imports.objects.parents import resolve_parents
 from wrenchline.imports.objects.parsing import parse_object_rows
@@ -20,8 +20,6 @@ from wrenchline.objects.models import CALIBRATABLE_TYPES, ChangeKind, Maintenanc
 from wrenchline.objects.services import log_change, update_object
 from wrenchline.plans.models import MaintenancePlan
 
-# The fields whose parsed value is stored as it is. `code` only identifies the object.
-VALUE_FIELD_NAMES = ("name", "type", "status", "manufacturer", "serial_no", "notes")
 TOTAL_KEYWORDS = {"total", "totals", "grandtotal", "summe", "gesamt"}
 
 

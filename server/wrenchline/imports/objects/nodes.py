@@ -6,6 +6,7 @@ from dataclasses import dataclass, field
 from uuid import UUID, uuid4
 
 from wrenchline.core.models import Organisation
+from wrenchline.imports.objects.fields import VALUE_FIELD_NAMES
 from wrenchline.imports.rows import Outcome, Row
 from wrenchline.imports.text import build_lookup_key
 from wrenchline.objects.models import MaintenanceObject
@@ -54,7 +55,8 @@ class Node:
 
 
 def load_stored_nodes(organisation: Organisation) -> list[Node]:
-    records = list(MaintenanceObject.objects.filter(organisation=organisation).iterator())
+    queryset = MaintenanceObject.objects.filter(organisation=organisation)
+    records = list(queryset.only("code", "parent", *VALUE_FIELD_NAMES).iterator())
     nodes_by_id = {
         record.id: Node(record.code, record.name, record.type, record.id, record)
         for record in records

@@ -5,7 +5,6 @@ import unicodedata
 from contextlib import suppress
 from dataclasses import dataclass
 from datetime import date
-from functools import lru_cache
 from time import strptime
 
 from django.utils import dateformat
@@ -58,7 +57,6 @@ class AmbiguousDateError(RuleViolationError):
         )
 
 
-@lru_cache(maxsize=4096)
 def parse_date_cell(text: str) -> DateCell:
     normalised_text = _normalise_date(text)
     dates_by_order = {
