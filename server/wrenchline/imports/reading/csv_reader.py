@@ -37,8 +37,8 @@ def read_csv_rows(content: bytes, count_known_headers: HeaderCounter) -> Iterato
             row_number += 1
     except csv.Error as error:
         raise RuleViolationError(
-            f'Row {row_number} has a quotation mark (") that does not enclose a whole cell. '
-            "Remove it, or save the file as XLSX.",
+            f'Row {row_number} has a quotation mark (") that does not enclose a whole cell, '
+            "or a cell that is far too long. Correct it, or save the file as XLSX.",
             "file_unreadable",
         ) from error
 
