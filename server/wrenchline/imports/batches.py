@@ -15,7 +15,7 @@ from wrenchline.core.transactions import WriteTransaction
 
 BATCH_SIZE = 2000
 
-# `bulk_create` compiles every value in Python, which holds the write lock three times as long.
+# `bulk_create` compiles every value in Python, which holds the write lock about twice as long.
 INSERT_SQL = "INSERT INTO {table} SELECT * FROM json_populate_recordset(NULL::{table}, %s)"
 # `json_populate_record` takes the columns that a document omits from the stored row.
 UPDATE_SQL = """

@@ -1,8 +1,10 @@
+import re
 from io import BytesIO
 from zipfile import ZIP_DEFLATED, ZipFile
 
 from django.core.files.uploadedfile import SimpleUploadedFile
 from openpyxl import Workbook
+from openpyxl.xml.constants import SHARED_STRINGS, SHEET_MAIN_NS
 
 from tests.clients import UserClient
 from wrenchline.objects.models import MaintenanceObject
@@ -64,10 +66,39 @@ def build_workbook(rows_by_sheet, *, number_formats=None, hidden_sheet=None):
 
 
 def replace_in_archive(content, old_bytes, new_bytes):
+    entries = read_archive(content)
+    assert any(old_bytes in entry for entry in entries.values())
+    return write_archive(
+        {name: entry.replace(old_bytes, new_bytes) for name, entry in entries.items()}
+    )
+
+
+def convert_to_shared_strings(content):
+    """Store the first sheet's text as Excel does. openpyxl writes it inline."""
+    indexes_by_text = {}
+
+    def build_reference(match):
+        return b't="s"><v>%d</v>' % indexes_by_text.setdefault(match[1], len(indexes_by_text))
+
+    entries = read_archive(content)
+    sheet_path = "xl/worksheets/sheet1.xml"
+    entries[sheet_path] = re.sub(
+        b't="inlineStr"><is>(.*?)</is>', build_reference, entries[sheet_path]
+    )
+    items = "".join(f"<si>{text.decode()}</si>" for text in indexes_by_text)
+    entries["xl/sharedStrings.xml"] = f'<sst xmlns="{SHEET_MAIN_NS}">{items}</sst>'
+    override = f'<Override PartName="/xl/sharedStrings.xml" ContentType="{SHARED_STRINGS}"/>'
+    return replace_in_archive(write_archive(entries), b"</Types>", f"{override}</Types>".encode())
+
+
+def read_archive(content):
+    with ZipFile(BytesIO(content)) as archive:
+        return {name: archive.read(name) for name in archive.namelist()}
+
+
+def write_archive(entries):
     output = BytesIO()
-    with ZipFile(BytesIO(content)) as source, ZipFile(output, "w", ZIP_DEFLATED) as target:
-        entries = {name: source.read(name) for name in source.namelist()}
-        assert any(old_bytes in entry for entry in entries.values())
+    with ZipFile(output, "w", ZIP_DEFLATED) as archive:
         for name, entry in entries.items():
-            target.writestr(name, entry.replace(old_bytes, new_bytes))
+            archive.writestr(name, entry)
     return output.getvalue()

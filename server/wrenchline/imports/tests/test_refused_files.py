@@ -1,6 +1,10 @@
 import pytest
 
-from wrenchline.imports.tests.helpers import build_workbook, replace_in_archive
+from wrenchline.imports.tests.helpers import (
+    build_workbook,
+    convert_to_shared_strings,
+    replace_in_archive,
+)
 
 WORKBOOK = build_workbook({"Assets": [["Code", "Name"], ["M1", "Lathe"]]})
 COMPOUND_FILE = b"\xd0\xcf\x11\xe0\xa1\xb1\x1a\xe1" + bytes(504)
@@ -53,3 +57,11 @@ def test_workbook_that_unpacks_to_over_128_mb_is_refused(object_client):
     response = object_client.upload_file(content)
 
     assert response.json()["message"].startswith("This workbook holds more than 128 MB of data.")
+
+
+def test_shared_string_that_repeats_to_over_128_mb_is_refused(object_client):
+    workbook = convert_to_shared_strings(build_workbook({"A": [["Name"]] + [["Lathe"]] * 5000}))
+
+    response = object_client.upload_file(replace_in_archive(workbook, b"Lathe", b"x" * 30_000))
+
+    assert response.json()["code"] == "file_too_large"

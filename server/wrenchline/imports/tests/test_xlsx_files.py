@@ -2,7 +2,12 @@ from datetime import date
 
 import pytest
 
-from wrenchline.imports.tests.helpers import build_workbook, get_stored_values, replace_in_archive
+from wrenchline.imports.tests.helpers import (
+    build_workbook,
+    convert_to_shared_strings,
+    get_stored_values,
+    replace_in_archive,
+)
 from wrenchline.plans.models import MaintenancePlan
 
 HEADER = ["Code", "Name"]
@@ -36,6 +41,12 @@ def test_whole_number_stored_as_a_float_has_no_fraction(object_client):
     object_client.commit_file(replace_in_archive(content, b"<v>1001</v>", b"<v>1001.0</v>"))
 
     assert get_stored_values("name") == {"1001": "Lathe"}
+
+
+def test_shared_strings_are_read(object_client):
+    object_client.commit_file(convert_to_shared_strings(build_workbook({"A": LATHE_ROWS})))
+
+    assert get_stored_values("name") == {"M1": "Lathe"}
 
 
 def test_wrong_stored_dimensions_are_ignored(object_client):
