@@ -19,7 +19,6 @@ export function SelectionSheet({ selection, onClose }: Props): ReactElement {
   const savedSelections = useAppSelector(selectSavedSelections);
   const [editor, setEditor] = useState<{ record?: SavedSelection } | null>(null);
   return (
-    <>
       <Sheet
         title={t('explorer.selection.title')}
         onClose={onClose}
@@ -64,7 +63,6 @@ export function SelectionSheet({ selection, onClose }: Props): ReactElement {
           </Row>
         )}
         <FilterFields filter={filter} onChange={selection.changeFilter} />
-      </Sheet>
       {editor && (
         <SavedSelectionSheet
           selection={selection}
@@ -72,6 +70,6 @@ export function SelectionSheet({ selection, onClose }: Props): ReactElement {
           onClose={() => setEditor(null)}
         />
       )}
-    </>
+    </Sheet>
   );
 }
