@@ -7,6 +7,7 @@ import type { SavedSelection } from '../services/explorerRequests';
 import { selectSavedSelections } from '../viewmodels/explorerSelectors';
 import type { SelectionViewModel } from '../viewmodels/useSelectionViewModel';
 import { FilterFields } from './FilterFields';
+import { PrintLabelsButton } from './PrintLabelsButton';
 import { SavedSelectionSheet } from './SavedSelectionSheet';
 
 interface Props {
@@ -63,6 +64,7 @@ export function SelectionSheet({ selection, onClose }: Props): ReactElement {
           </Row>
         )}
         <FilterFields filter={filter} onChange={selection.changeFilter} />
+<PrintLabelsButton objects={matches} />
       {editor && (
         <SavedSelectionSheet
           selection={selection}

@@ -7,6 +7,7 @@ import { useRecord } from '../../../shared/store/hooks';
 import { createStyles, radius, spacing } from '../../../shared/theme';
 import type { ObjectFilter } from '../domain/filtering';
 import type { SelectionViewModel } from '../viewmodels/useSelectionViewModel';
+import { PrintLabelsButton } from './PrintLabelsButton';
 
 /** "Tool · Active · in Workshop · Due in 30 days" */
 function formatFilter(filter: ObjectFilter, locationName: string | undefined): string {
@@ -33,6 +34,7 @@ export function SelectionSummary({ selection }: { selection: SelectionViewModel 
           {savedSelection?.name ?? formatFilter(filter, location?.name)}
         </Typography>
       </Column>
+<PrintLabelsButton isIconOnly objects={selection.matches} />
       <IconButton
         icon="close"
         color="info"
