@@ -13,7 +13,12 @@ async function openBuildingCanvas(phone: Phone) {
 test('a dragged tile keeps its position after a restart', async ({ phone, organisation }) => {
   const { api } = organisation;
   const site = await api.post('/objects', { code: 'S1', name: 'Works', type: 'site' });
-  const building = await api.post('/objects', { code: 'B1', name: 'Hall', type: 'building', parentId: site.id });
+  const building = await api.post('/objects', {
+    code: 'B1',
+    name: 'Hall',
+    type: 'building',
+    parentId: site.id,
+  });
   const machine = await createMachine(organisation, { parentId: building.id });
   await phone.signIn(organisation.planner);
   await openBuildingCanvas(phone);
@@ -22,9 +27,13 @@ test('a dragged tile keeps its position after a restart', async ({ phone, organi
 
   const dropTile = await startTileDrag(tile, { x: 120, y: 200 });
   await dropTile();
-  await expect.poll(() => api.get(`/objects/${machine.id}`)).toMatchObject({ navX: 136, navY: 216 });
+  await expect
+    .poll(() => api.get(`/objects/${machine.id}`))
+    .toMatchObject({ navX: 136, navY: 216 });
   await phone.restartApp();
   await openBuildingCanvas(phone);
 
-  await expect.poll(() => tile.boundingBox()).toMatchObject({ x: initialBox.x + 120, y: initialBox.y + 200 });
+  await expect
+    .poll(() => tile.boundingBox())
+    .toMatchObject({ x: initialBox.x + 120, y: initialBox.y + 200 });
 });

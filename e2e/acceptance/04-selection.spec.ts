@@ -1,7 +1,10 @@
 import { expect, test } from '../support/fixtures';
 import { createMachine } from '../support/records';
 
-test('filtering by type and sorting by name lists the two tools alphabetically', async ({ phone, organisation }) => {
+test('filtering by type and sorting by name lists the two tools alphabetically', async ({
+  phone,
+  organisation,
+}) => {
   for (const code of ['M1', 'M2', 'M3', 'M4', 'M5']) {
     await createMachine(organisation, { code });
   }

@@ -77,3 +77,9 @@ test('explorer without objects and with long names', async ({ phone, organisatio
   await phone.tapButton(/PUMP-0/);
   await captureScreen(phone, 'explorer-navigator-long-names');
 });
+
+test('explorer without objects for a technician', async ({ phone, organisation }) => {
+  await phone.signIn(organisation.technician);
+  await phone.openMenuEntry('Objects');
+  await captureScreen(phone, 'explorer-empty-technician');
+});

@@ -13,7 +13,10 @@ export async function startTileDrag(tile: Locator, { x, y }: { x: number; y: num
     { x: box.x + box.width / 2 + x * progress, y: box.y + box.height / 2 + y * progress },
   ];
 
-  await devTools.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: getTouchPoints(0) });
+  await devTools.send('Input.dispatchTouchEvent', {
+    type: 'touchStart',
+    touchPoints: getTouchPoints(0),
+  });
   await page.waitForTimeout(LONG_PRESS_DURATION_MS);
   for (let step = 1; step <= MOVE_STEP_COUNT; step++) {
     const touchPoints = getTouchPoints(step / MOVE_STEP_COUNT);

@@ -1,5 +1,8 @@
 import { buildObject, buildOrder, buildPlan } from '../../../dev/fakeApi/records';
-import { computeNextDueDates, countOrdersBySubtree } from '../../../src/features/explorer/domain/dueWork';
+import {
+  computeNextDueDates,
+  countOrdersBySubtree,
+} from '../../../src/features/explorer/domain/dueWork';
 
 function indexById(records) {
   return new Map(records.map(record => [record.id, record]));
@@ -14,11 +17,15 @@ function getNextDueDate({ object = {}, plan, orderDueDates = [] }) {
 }
 
 it("takes an order's due date if it precedes the plan's", () => {
-  expect(getNextDueDate({ plan: { nextDue: '2027-04-01' }, orderDueDates: ['2027-03-05'] })).toBe('2027-03-05');
+  expect(getNextDueDate({ plan: { nextDue: '2027-04-01' }, orderDueDates: ['2027-03-05'] })).toBe(
+    '2027-03-05',
+  );
 });
 
 it("takes the plan's due date if it precedes every order's", () => {
-  expect(getNextDueDate({ plan: { nextDue: '2027-04-01' }, orderDueDates: ['2027-05-01'] })).toBe('2027-04-01');
+  expect(getNextDueDate({ plan: { nextDue: '2027-04-01' }, orderDueDates: ['2027-05-01'] })).toBe(
+    '2027-04-01',
+  );
 });
 
 it('ignores an inactive plan', () => {
@@ -37,5 +44,9 @@ it('adds the orders of descendants to the count of each ancestor', () => {
   ]);
   const orders = ['pump', 'pump', 'site'].map(objectId => buildOrder({ objectId }));
 
-  expect(Object.fromEntries(countOrdersBySubtree(objects, orders))).toEqual({ site: 3, hall: 2, pump: 2 });
+  expect(Object.fromEntries(countOrdersBySubtree(objects, orders))).toEqual({
+    site: 3,
+    hall: 2,
+    pump: 2,
+  });
 });

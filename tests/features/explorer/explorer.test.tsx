@@ -41,7 +41,7 @@ describe('tree', () => {
     expect(getRenderedCodes()).toEqual(['X-1', 'X-2']);
   });
 
-  it("counts only the overdue orders of a subtree that also has due ones", async () => {
+  it('counts only the overdue orders of a subtree that also has due ones', async () => {
     const orders = [
       buildOrder({ objectId: PUMP.id, dueDate: '2027-02-01' }),
       buildOrder({ objectId: WRENCH.id, dueDate: '2027-02-28' }),
@@ -54,7 +54,9 @@ describe('tree', () => {
   });
 
   it('counts the due orders of a subtree without overdue ones', async () => {
-    await renderExplorer('Tree', { orders: [buildOrder({ objectId: PUMP.id, dueDate: '2027-03-02' })] });
+    await renderExplorer('Tree', {
+      orders: [buildOrder({ objectId: PUMP.id, dueDate: '2027-03-02' })],
+    });
 
     expect(screen.getByLabelText('1 order due')).toBeOnTheScreen();
   });
@@ -79,10 +81,27 @@ describe('tree', () => {
     expect(getRenderedCodes()).toEqual(['X-1', 'X-2']);
   });
 
+  it('presets the last expanded node as the parent of a new object', async () => {
+    await renderExplorer('Tree');
+    await pressButton('Expand South Depot');
+
+    await pressButton('Add object');
+
+    expect(screen.getByRole('button', { name: /^Parent: South Depot/ })).toBeOnTheScreen();
+  });
+
+  it('hides "Add object" from a technician', async () => {
+    await renderExplorer('Tree', { role: 'technician' });
+
+    expect(screen.queryByRole('button', { name: 'Add object' })).toBeNull();
+  });
+
   it('names the parent of a node that is too deep to indent', async () => {
     const objects = [SITE];
     for (const depth of [1, 2, 3, 4, 5]) {
-      objects.push(buildObject({ code: `L${depth}`, name: `Level ${depth}`, parentId: objects.at(-1).id }));
+      objects.push(
+        buildObject({ code: `L${depth}`, name: `Level ${depth}`, parentId: objects.at(-1).id }),
+      );
     }
     await renderExplorer('Tree', { objects });
 
@@ -94,20 +113,28 @@ describe('tree', () => {
 
 describe('list', () => {
   it('shows name, code, type, status and next due date', async () => {
-    await renderExplorer('List', { plans: [buildPlan({ objectId: PUMP.id, nextDue: '2027-04-01' })] });
+    await renderExplorer('List', {
+      plans: [buildPlan({ objectId: PUMP.id, nextDue: '2027-04-01' })],
+    });
 
-    expect(screen.getByRole('button', { name: /^Pump/ })).toHaveTextContent(/Pump.*X-3 · Machine.*Active.*Next due 1 Apr/);
+    expect(screen.getByRole('button', { name: /^Pump/ })).toHaveTextContent(
+      /Pump.*X-3 · Machine.*Active.*Next due 1 Apr/,
+    );
   });
 
   it('shows the calibration state', async () => {
-    await renderExplorer('List', { objects: [{ ...WRENCH, calibrationResult: 'failed' }] });
+    await renderExplorer('List', {
+      objects: [SITE, HALL, { ...WRENCH, calibrationResult: 'failed' }],
+    });
 
     const row = screen.getByRole('button', { name: /^Wrench/ });
     expect(within(row).getByText('Failed calibration')).toBeOnTheScreen();
   });
 
   it('shows the last event when sorted by it', async () => {
-    await renderExplorer('List', { objects: [{ ...PUMP, lastEventAt: '2027-02-10T12:00:00Z' }] });
+    await renderExplorer('List', {
+      objects: [SITE, HALL, { ...PUMP, lastEventAt: '2027-02-10T12:00:00Z' }],
+    });
     await pressButton('Sort');
 
     await pressControl('radio', /Last event/);
@@ -133,6 +160,20 @@ describe('selection', () => {
     await pressControl('tab', 'Icons');
 
     expect(getRenderedCodes()).toEqual(['X-3']);
+  });
+
+  it('prints labels for its matches only', async () => {
+    const renderLabels = jest.fn(() => ({
+      mediaType: 'application/pdf',
+      bytes: new ArrayBuffer(1),
+    }));
+    await renderExplorer('Tree', { handlers: { 'post /objects/labels': renderLabels } });
+    await fillField(SEARCH_LABEL, 'pump');
+    await pressButton('Print 1 label');
+
+    await pressButton('Share labels');
+
+    expect(renderLabels.mock.calls[0][0].body.objectIds).toEqual([PUMP.id]);
   });
 
   it('is cleared from the no-results state', async () => {

@@ -11,12 +11,21 @@ import { getRenderedCodes, renderExplorer, SITE } from './support';
 const ANIMATION_DURATION_MS = 500;
 
 async function runTileAction(name, actionName) {
-  fireEvent(screen.getByRole('button', { name }), 'accessibilityAction', { nativeEvent: { actionName } });
+  fireEvent(screen.getByRole('button', { name }), 'accessibilityAction', {
+    nativeEvent: { actionName },
+  });
   await flushUpdates();
 }
 
 async function firePanGesture(testId, translation) {
-  act(() => fireGestureHandler(getByGestureTestId(testId), [{ translationX: 0 }, translation, translation, translation]));
+  act(() =>
+    fireGestureHandler(getByGestureTestId(testId), [
+      { translationX: 0 },
+      translation,
+      translation,
+      translation,
+    ]),
+  );
   await flushUpdates();
   await flushUpdates(ANIMATION_DURATION_MS);
 }
@@ -51,6 +60,22 @@ describe('navigation', () => {
     await renderHallCanvas();
 
     expect(getRenderedCodes()).toEqual(['X-3', 'X-4']);
+  });
+
+  it('opens the detail of a leaf', async () => {
+    await renderHallCanvas();
+
+    await runTileAction(/X-3/, 'activate');
+
+    expect(screen.getByRole('heading', { name: 'Pump' })).toBeOnTheScreen();
+  });
+
+  it('presets the current object as the parent of a new object', async () => {
+    await renderHallCanvas();
+
+    await pressButton('Add object');
+
+    expect(screen.getByRole('button', { name: /^Parent: Hall A/ })).toBeOnTheScreen();
   });
 
   it('goes up to an ancestor in the breadcrumb', async () => {
@@ -101,7 +126,9 @@ describe('moving a tile', () => {
   });
 
   it('keeps the new position while the request is in flight', async () => {
-    await renderExplorer('Navigator', { handlers: { 'patch /objects/{id}': () => new Promise(() => {}) } });
+    await renderExplorer('Navigator', {
+      handlers: { 'patch /objects/{id}': () => new Promise(() => {}) },
+    });
 
     await dragSiteTile(100, 200);
 
@@ -114,7 +141,9 @@ describe('moving a tile', () => {
     await dragSiteTile(100, 200);
 
     expect(getSiteTilePosition()).toEqual([16, 16]);
-    expect(screen.getByText(/^South Depot was put back. The server cannot be reached/)).toBeOnTheScreen();
+    expect(
+      screen.getByText(/^South Depot was put back. The server cannot be reached/),
+    ).toBeOnTheScreen();
   });
 
   it('offers arrow buttons after a long press without movement', async () => {

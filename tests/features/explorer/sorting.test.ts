@@ -1,5 +1,16 @@
 import { buildObject } from '../../../dev/fakeApi/records';
-import { sortObjects } from '../../../src/features/explorer/domain/sorting';
+import {
+  buildSortGroups,
+  flattenSortGroups,
+  parseSort,
+} from '../../../src/features/explorer/domain/sorting';
+
+function sortObjects(objects, sort, nextDueDates = undefined) {
+  const { field, direction } = parseSort(sort);
+  const nodes = objects.map(object => ({ object }));
+  const groups = buildSortGroups(nodes, field, nextDueDates);
+  return flattenSortGroups(groups, direction).map(node => node.object);
+}
 
 it.each([
   ['code', ['m1', 'M2', 'M10']],
@@ -13,7 +24,11 @@ it.each([
 it('sorts names regardless of case and accents', () => {
   const objects = ['Pump', 'Öler', 'boiler'].map(name => buildObject({ name }));
 
-  expect(sortObjects(objects, 'name').map(object => object.name)).toEqual(['boiler', 'Öler', 'Pump']);
+  expect(sortObjects(objects, 'name').map(object => object.name)).toEqual([
+    'boiler',
+    'Öler',
+    'Pump',
+  ]);
 });
 
 it('keeps the order of ties in a descending sort', () => {

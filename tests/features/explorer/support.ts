@@ -4,11 +4,19 @@ import { buildObject } from '../../../dev/fakeApi/records';
 import { pressControl, renderApp } from '../../support/renderApp';
 
 export const SITE = buildObject({ code: 'X-1', name: 'South Depot', type: 'site' });
-export const HALL = buildObject({ code: 'X-2', name: 'Hall A', type: 'building', parentId: SITE.id });
+export const HALL = buildObject({
+  code: 'X-2',
+  name: 'Hall A',
+  type: 'building',
+  parentId: SITE.id,
+});
 export const PUMP = buildObject({ code: 'X-3', name: 'Pump', parentId: HALL.id });
 export const WRENCH = buildObject({ code: 'X-4', name: 'Wrench', type: 'tool', parentId: HALL.id });
 
-export async function renderExplorer(tabName, { role = 'planner', handlers = {}, ...records } = {}) {
+export async function renderExplorer(
+  tabName,
+  { role = 'planner', handlers = {}, ...records } = {},
+) {
   const app = await renderApp({
     user: { role },
     records: { objects: [SITE, HALL, PUMP, WRENCH], ...records },
@@ -23,5 +31,6 @@ export async function renderExplorer(tabName, { role = 'planner', handlers = {},
 export function getRenderedCodes() {
   return screen
     .queryAllByRole('button', { name: /X-\d/ })
-    .map(button => within(button).getByText(/^X-\d/).props.children.split(' ')[0]).sort();
+    .map(button => within(button).getByText(/^X-\d/).props.children.split(' ')[0])
+    .sort();
 }

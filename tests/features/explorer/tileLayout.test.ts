@@ -34,9 +34,15 @@ it('keeps a displaced tile in its cell when a later drag displaces another', () 
   const firstDrag = { c: { navX: 60, navY: 152, version: 2 } };
   const secondDrag = { a: { navX: 60, navY: 16, version: 3 } };
 
-  const positions = [computePositions(firstDrag).d, computePositions({ ...firstDrag, ...secondDrag }).d];
+  const positions = [
+    computePositions(firstDrag).d,
+    computePositions({ ...firstDrag, ...secondDrag }).d,
+  ];
 
-  expect(positions).toEqual([[16, 288], [16, 288]]);
+  expect(positions).toEqual([
+    [16, 288],
+    [16, 288],
+  ]);
 });
 
 it('treats the origin as a saved position', () => {

@@ -18,7 +18,9 @@ function listNodes({ objects = OBJECTS, sort = 'name', collapsedIds = [] } = {})
   const store = createStore(buildUser(), {});
   store.dispatch(recordsChanged({ records: { objects } }));
   const tree = selectFilteredTree(store.getState(), sort, EMPTY_OBJECT_FILTER);
-  return flattenTree(tree, id => !collapsedIds.includes(id)).map(({ depth, id }) => `${depth}:${id}`);
+  return flattenTree(tree, id => !collapsedIds.includes(id)).map(
+    ({ depth, id }) => `${depth}:${id}`,
+  );
 }
 
 it('lists nodes in depth-first order', () => {
@@ -26,7 +28,13 @@ it('lists nodes in depth-first order', () => {
 });
 
 it('sorts the siblings of every level', () => {
-  expect(listNodes({ sort: '-name' })).toEqual(['0:south', '0:north', '1:yard', '1:hall', '2:pump']);
+  expect(listNodes({ sort: '-name' })).toEqual([
+    '0:south',
+    '0:north',
+    '1:yard',
+    '1:hall',
+    '2:pump',
+  ]);
 });
 
 it('sorts siblings with the same name by code', () => {
@@ -37,4 +45,14 @@ it('sorts siblings with the same name by code', () => {
 
 it('omits all descendants of a collapsed node', () => {
   expect(listNodes({ collapsedIds: ['north'] })).toEqual(['0:north', '0:south']);
+});
+
+it('omits objects whose parents form a cycle', () => {
+  const objects = [
+    buildObject({ id: 'site' }),
+    buildObject({ id: 'a', parentId: 'b' }),
+    buildObject({ id: 'b', parentId: 'a' }),
+  ];
+
+  expect(listNodes({ objects })).toEqual(['0:site']);
 });

@@ -16,7 +16,6 @@ import { useOpenObject } from '../viewmodels/useOpenObject';
 import type { SelectionViewModel } from '../viewmodels/useSelectionViewModel';
 import { AddObjectButton } from './AddObjectButton';
 import { DueCountPill } from './DueCountPill';
-import { ExplorerEmptyState } from './ExplorerEmptyState';
 
 const MIN_COLUMN_WIDTH = 120;
 
@@ -56,8 +55,7 @@ export function ObjectIconsView({ selection }: { selection: SelectionViewModel }
           itemShape="row"
           numColumns={columnCount}
           data={selection.matches}
-          emptyState={<ExplorerEmptyState selection={selection} />}
-          renderItem={({ item: object }) => <IconCell object={object} />}
+          renderItem={({ item: node }) => <IconCell object={node.object} />}
         />
       </Column>
       <AddObjectButton parentId={selection.filter.locationId} />

@@ -70,9 +70,9 @@ export function ObjectListView({ selection }: { selection: SelectionViewModel })
         itemShape="row"
         data={matches}
         emptyState={<ExplorerEmptyState selection={selection} />}
-        renderItem={({ item: object, index }) => (
+        renderItem={({ item: node, index }) => (
           <CardSegment isFirst={index === 0} isLast={index === matches.length - 1}>
-            <ObjectRow object={object} showLastEvent={showLastEvent} />
+            <ObjectRow object={node.object} showLastEvent={showLastEvent} />
           </CardSegment>
         )}
       />

@@ -4,20 +4,24 @@ import { CardSegment, RecordList } from '../../../shared/components';
 import type { SelectionViewModel } from '../viewmodels/useSelectionViewModel';
 import { useTreeViewModel } from '../viewmodels/useTreeViewModel';
 import { AddObjectButton } from './AddObjectButton';
-import { ExplorerEmptyState } from './ExplorerEmptyState';
 import { TreeRow } from './TreeRow';
 
 export function ObjectTreeView({ selection }: { selection: SelectionViewModel }): ReactElement {
-  const { nodes, toggleNode, activeParentId } = useTreeViewModel(selection);
+  const { tree, nodes, isExpanded, toggleNode, activeParentId } = useTreeViewModel(selection);
   return (
     <>
       <RecordList
         itemShape="row"
         data={nodes}
-        emptyState={<ExplorerEmptyState selection={selection} />}
         renderItem={({ item: node, index }) => (
           <CardSegment isFirst={index === 0} isLast={index === nodes.length - 1}>
-            <TreeRow node={node} onToggle={() => toggleNode(node)} />
+            <TreeRow
+              node={node}
+              isMatch={tree.isMatch(node)}
+              hasChildren={tree.hasVisibleChildren(node)}
+              isExpanded={isExpanded(node.id)}
+              onToggle={() => toggleNode(node)}
+            />
           </CardSegment>
         )}
       />

@@ -1,29 +1,35 @@
 import { type ReactElement, useState } from 'react';
 
-import type { MaintenanceObject } from '../../../shared/api/types';
 import { Button, IconButton } from '../../../shared/components';
 import { LabelSheet } from '../../../shared/components/records/LabelSheet';
 import { t } from '../../../shared/i18n';
+import type { ObjectNode } from '../domain/tree';
 
 interface Props {
-  objects: readonly MaintenanceObject[];
+  nodes: readonly ObjectNode[];
   isIconOnly?: boolean;
 }
 
-export function PrintLabelsButton({ objects, isIconOnly = false }: Props): ReactElement | null {
+export function PrintLabelsButton({ nodes, isIconOnly = false }: Props): ReactElement | null {
   const [isOpen, setIsOpen] = useState(false);
-  if (objects.length === 0) {
+  if (nodes.length === 0) {
     return null;
   }
   const buttonProps = {
     icon: 'printer-outline',
-    label: t('explorer.selection.labels', { count: objects.length }),
+    label: t('explorer.selection.labels', { count: nodes.length }),
     onPress: () => setIsOpen(true),
   } as const;
   return (
     <>
-      {isIconOnly ? <IconButton color="info" {...buttonProps} /> : <Button variant="secondary" {...buttonProps} />}
-      {isOpen && <LabelSheet objectIds={objects.map(({ id }) => id)} onClose={() => setIsOpen(false)} />}
+      {isIconOnly ? (
+        <IconButton color="info" {...buttonProps} />
+      ) : (
+        <Button variant="secondary" {...buttonProps} />
+      )}
+      {isOpen && (
+        <LabelSheet objectIds={nodes.map(({ id }) => id)} onClose={() => setIsOpen(false)} />
+      )}
     </>
   );
 }

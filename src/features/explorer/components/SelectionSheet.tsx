@@ -20,51 +20,51 @@ export function SelectionSheet({ selection, onClose }: Props): ReactElement {
   const savedSelections = useAppSelector(selectSavedSelections);
   const [editor, setEditor] = useState<{ record?: SavedSelection } | null>(null);
   return (
-      <Sheet
-        title={t('explorer.selection.title')}
-        onClose={onClose}
-        accessory={
-          isFiltered && <TextButton label={t('common.clear')} onPress={selection.clearFilter} />
-        }
-        footer={
-          <Row>
-            <Button
-              variant="secondary"
-              label={t('explorer.saved.saveAs')}
-              onPress={() => setEditor({})}
+    <Sheet
+      title={t('explorer.selection.title')}
+      onClose={onClose}
+      accessory={
+        isFiltered && <TextButton label={t('common.clear')} onPress={selection.clearFilter} />
+      }
+      footer={
+        <Row>
+          <Button
+            variant="secondary"
+            label={t('explorer.saved.saveAs')}
+            onPress={() => setEditor({})}
+          />
+          <Button
+            fill
+            label={t('explorer.selection.show', { count: matches.length })}
+            onPress={onClose}
+          />
+        </Row>
+      }
+    >
+      {savedSelections.length > 0 && (
+        <Row wrap role="radiogroup" aria-label={t('explorer.saved.title')}>
+          {savedSelections.map(record => (
+            <Chip
+              key={record.id}
+              role="radio"
+              icon="bookmark-outline"
+              label={record.name}
+              isSelected={record === savedSelection}
+              onPress={() => selection.applySavedSelection(record)}
             />
-            <Button
-              fill
-              label={t('explorer.selection.show', { count: matches.length })}
-              onPress={onClose}
-            />
-          </Row>
-        }
-      >
-        {savedSelections.length > 0 && (
-          <Row wrap role="radiogroup" aria-label={t('explorer.saved.title')}>
-            {savedSelections.map(record => (
-              <Chip
-                key={record.id}
-                role="radio"
-                icon="bookmark-outline"
-                label={record.name}
-                isSelected={record === savedSelection}
-                onPress={() => selection.applySavedSelection(record)}
-              />
-            ))}
-          </Row>
-        )}
-        {savedSelection && (
-          <Row>
-            <TextButton
-              label={t('explorer.saved.edit')}
-              onPress={() => setEditor({ record: savedSelection })}
-            />
-          </Row>
-        )}
-        <FilterFields filter={filter} onChange={selection.changeFilter} />
-<PrintLabelsButton objects={matches} />
+          ))}
+        </Row>
+      )}
+      {savedSelection && (
+        <Row>
+          <TextButton
+            label={t('explorer.saved.edit')}
+            onPress={() => setEditor({ record: savedSelection })}
+          />
+        </Row>
+      )}
+      <FilterFields filter={filter} onChange={selection.changeFilter} />
+      <PrintLabelsButton nodes={matches} />
       {editor && (
         <SavedSelectionSheet
           selection={selection}

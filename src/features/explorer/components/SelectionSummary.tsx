@@ -34,7 +34,7 @@ export function SelectionSummary({ selection }: { selection: SelectionViewModel 
           {savedSelection?.name ?? formatFilter(filter, location?.name)}
         </Typography>
       </Column>
-<PrintLabelsButton isIconOnly objects={selection.matches} />
+      <PrintLabelsButton isIconOnly nodes={selection.matches} />
       <IconButton
         icon="close"
         color="info"

@@ -51,7 +51,7 @@ export function SortSheet({ sort, onChange, onClose }: Props): ReactElement {
         {SORT_FIELDS.map(field => (
           <PickerRow
             key={field}
-            title={t(`explorer.sort.keys.${field}`)}
+            title={t(`explorer.sort.fields.${field}`)}
             icon={FIELD_ICONS[field]}
             isSelected={field === current.field}
             onPress={() => {

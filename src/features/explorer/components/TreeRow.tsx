@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Column, Icon, IconTile, Row, Touchable, Typography } from '../../../shared/components';
 import { OBJECT_TYPE_ICONS } from '../../../shared/components/records/appearance';
@@ -7,26 +7,31 @@ import { CalibrationPill, ObjectStatusPill } from '../../../shared/components/re
 import { t } from '../../../shared/i18n';
 import { useRecord } from '../../../shared/store/hooks';
 import { spacing } from '../../../shared/theme';
-import type { TreeNode } from '../domain/tree';
+import type { ObjectNode } from '../domain/tree';
 import { useOpenObject } from '../viewmodels/useOpenObject';
 import { DueCountPill } from './DueCountPill';
 import { formatObjectDetails } from './formatObjectDetails';
+import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 const INDENT_WIDTH = 12;
 /** A deeper node is not indented further, and names its parent instead. */
 const MAX_INDENT_DEPTH = 4;
 const TOGGLE_WIDTH = 44;
-const MIN_WINDOW_WIDTH_FOR_ICON = 340;
+const ICON_COLUMN_WIDTH = 44;
 
 interface Props {
-  node: TreeNode;
+  node: ObjectNode;
+  /** False for a node that is visible only as the ancestor of a match. */
+  isMatch: boolean;
+  hasChildren: boolean;
+  isExpanded: boolean;
   onToggle: () => void;
 }
 
-export function TreeRow({ node, onToggle }: Props): ReactElement {
-  const { object, depth, isMatch, hasChildren, isExpanded } = node;
+export function TreeRow({ node, isMatch, hasChildren, isExpanded, onToggle }: Props): ReactElement {
+  const { object, depth } = node;
   const openObject = useOpenObject();
-  const { width, fontScale } = useWindowDimensions();
+  const hasIcon = !useIsNarrowWindow();
   const parent = useRecord('objects', depth > MAX_INDENT_DEPTH ? object.parentId : null);
   const hasPills = object.status !== 'active' || object.calibrationResult !== 'not_required';
   const indent = Math.min(depth, MAX_INDENT_DEPTH) * INDENT_WIDTH;
@@ -51,7 +56,7 @@ export function TreeRow({ node, onToggle }: Props): ReactElement {
         style={styles.content}
       >
         <Row>
-          {width / fontScale >= MIN_WINDOW_WIDTH_FOR_ICON && (
+          {hasIcon && (
             <View style={[styles.icon, !isMatch && styles.dimmed]}>
               <IconTile
                 icon={OBJECT_TYPE_ICONS[object.type]}
@@ -74,10 +79,13 @@ export function TreeRow({ node, onToggle }: Props): ReactElement {
           <DueCountPill objectId={object.id} />
         </Row>
         {hasPills && (
-          <Row wrap gap="xs">
-            {object.status !== 'active' && <ObjectStatusPill status={object.status} />}
-            <CalibrationPill object={object} />
-          </Row>
+          <View style={styles.row}>
+            {hasIcon && <View style={styles.pillInset} />}
+            <Row wrap gap="xs" style={styles.pills}>
+              {object.status !== 'active' && <ObjectStatusPill status={object.status} />}
+              <CalibrationPill object={object} />
+            </Row>
+          </View>
         )}
       </Touchable>
     </View>
@@ -95,6 +103,9 @@ const styles = StyleSheet.create({
     paddingRight: spacing.md,
     paddingVertical: spacing.sm,
   },
-  icon: { marginRight: spacing.xs },
+  icon: { width: ICON_COLUMN_WIDTH },
+  // Aligns the pills with the text, and shrinks before a pill would be truncated.
+  pillInset: { flexShrink: 1, width: ICON_COLUMN_WIDTH + spacing.sm },
+  pills: { maxWidth: '100%' },
   dimmed: { opacity: 0.55 },
 });

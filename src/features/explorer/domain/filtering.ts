@@ -1,9 +1,9 @@
-import type { MaintenanceObject, Schemas } from '../../../shared/api/types';
+import type { Schemas } from '../../../shared/api/types';
 import { addCalendarDays } from '../../../shared/domain/dates';
-import { getCalibrationState, getObjectSearchText } from '../../../shared/domain/objects';
+import { getCalibrationState } from '../../../shared/domain/objects';
 import { filterBySearch } from '../../../shared/domain/text';
 import type { NextDueDates } from './dueWork';
-import { type ChildrenByParentId, collectSubtreeIds } from './tree';
+import { isNodeInSubtree, type ObjectNode } from './tree';
 
 export type ObjectFilter = Schemas['SelectionFilter'];
 
@@ -19,12 +19,6 @@ export const EMPTY_OBJECT_FILTER: ObjectFilter = {
 /** Days from today to the window's last day. A window has no first day, so it covers overdue work. */
 const LAST_DAY_OFFSETS = { overdue: -1, '7_days': 7, '30_days': 30 };
 
-export interface FilterContext {
-  childrenByParentId: ChildrenByParentId;
-  nextDueDates: NextDueDates;
-  today: string;
-}
-
 export function countFilterCriteria(filter: ObjectFilter): number {
   return [
     filter.types.length > 0,
@@ -36,34 +30,35 @@ export function countFilterCriteria(filter: ObjectFilter): number {
   ].filter(Boolean).length;
 }
 
-/** Returns the objects that meet every criterion of `filter`, in the order of `objects`. */
-export function filterObjects(
-  objects: readonly MaintenanceObject[],
+/** Returns the nodes that meet every criterion of `filter`, in the order of `nodes`. */
+export function filterNodes(
+  nodes: readonly ObjectNode[],
   filter: ObjectFilter,
-  { childrenByParentId, nextDueDates, today }: FilterContext,
-): readonly MaintenanceObject[] {
+  nextDueDates: NextDueDates,
+  today: string,
+): readonly ObjectNode[] {
   const { types, statuses, locationId, dueWindow, calibrationStates, text } = filter;
-  let matches = objects;
+  let matches = nodes;
   if (types.length > 0) {
-    matches = matches.filter(object => types.includes(object.type));
+    matches = matches.filter(({ object }) => types.includes(object.type));
   }
   if (statuses.length > 0) {
-    matches = matches.filter(object => statuses.includes(object.status));
+    matches = matches.filter(({ object }) => statuses.includes(object.status));
   }
   if (calibrationStates.length > 0) {
     const states = new Set<string>(calibrationStates);
-    matches = matches.filter(object => states.has(getCalibrationState(object, today)));
+    matches = matches.filter(({ object }) => states.has(getCalibrationState(object, today)));
   }
   if (locationId !== null) {
-    const subtreeIds = collectSubtreeIds(childrenByParentId, locationId);
-    matches = matches.filter(object => subtreeIds.has(object.id));
+    const location = nodes.find(node => node.id === locationId);
+    matches = location ? matches.filter(node => isNodeInSubtree(node, location)) : [];
   }
   if (dueWindow !== 'any') {
     const lastDay = addCalendarDays(today, LAST_DAY_OFFSETS[dueWindow]);
-    matches = matches.filter(object => {
-      const nextDue = nextDueDates.get(object.id);
+    matches = matches.filter(node => {
+      const nextDue = nextDueDates.get(node.id);
       return nextDue !== undefined && nextDue <= lastDay;
     });
   }
-  return filterBySearch(matches, text, getObjectSearchText);
+  return filterBySearch(matches, text, node => node.searchText);
 }

@@ -3,6 +3,7 @@ import { groupBy, memoizeByRecord } from '../../../shared/domain/collections';
 import { getObjectNameKey } from '../../../shared/domain/objects';
 import { getNaturalSortKey } from '../../../shared/domain/text';
 import type { NextDueDates } from './dueWork';
+import type { ObjectNode } from './tree';
 
 export const SORT_FIELDS = ['name', 'code', 'type', 'nextDue', 'lastEvent'] as const;
 
@@ -32,19 +33,32 @@ export function buildSort(field: SortField, direction: SortDirection): ObjectSor
   return direction === 'descending' ? `-${field}` : field;
 }
 
-/** In both directions, ties keep the order of `objects` and missing values come last. */
-export function sortObjects(
-  objects: Iterable<MaintenanceObject>,
-  sort: ObjectSort,
+/** Nodes with equal sort keys form one group, so both directions come from one sort. */
+export interface SortGroups {
+  ascendingGroups: readonly ObjectNode[][];
+  nodesWithoutKey: readonly ObjectNode[];
+}
+
+export function buildSortGroups(
+  nodes: readonly ObjectNode[],
+  field: SortField,
   nextDueDates?: NextDueDates,
-): readonly MaintenanceObject[] {
-  const { field, direction } = parseSort(sort);
+): SortGroups {
   const getSortKey = SORT_KEY_GETTERS[field];
-  const objectsByKey = groupBy(objects, object => getSortKey(object, nextDueDates));
+  const nodesByKey = groupBy(nodes, node => getSortKey(node.object, nextDueDates));
   // Plain strings sort without a comparator, whose calls dominate on an engine without a JIT.
-  const keys = [...objectsByKey.keys()].filter(key => key !== null).sort();
-  if (direction === 'descending') {
-    keys.reverse();
-  }
-  return [...keys, null].flatMap(key => objectsByKey.get(key) ?? []);
+  const keys = [...nodesByKey.keys()].filter(key => key !== null).sort();
+  return {
+    ascendingGroups: keys.map(key => nodesByKey.get(key) ?? []),
+    nodesWithoutKey: nodesByKey.get(null) ?? [],
+  };
+}
+
+/** In both directions, ties keep their order and missing values come last. */
+export function flattenSortGroups(
+  { ascendingGroups, nodesWithoutKey }: SortGroups,
+  direction: SortDirection,
+): readonly ObjectNode[] {
+  const groups = direction === 'ascending' ? ascendingGroups : [...ascendingGroups].reverse();
+  return groups.flat().concat(nodesWithoutKey);
 }

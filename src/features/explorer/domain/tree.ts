@@ -1,84 +1,101 @@
+/** Nodes are built once for each objects table, so filtering and expanding need no lookup by id. */
 import type { MaintenanceObject } from '../../../shared/api/types';
-import type { ObjectsById } from '../../../shared/domain/objects';
+import { groupBy } from '../../../shared/domain/collections';
+import { getObjectSearchText } from '../../../shared/domain/objects';
 
-/** The key null holds the root objects. */
-export type ChildrenByParentId = ReadonlyMap<string | null, readonly MaintenanceObject[]>;
+export interface ObjectNode {
+  id: string;
+  object: MaintenanceObject;
+  parent: ObjectNode | null;
+  depth: number;
+  searchText: string;
+  /** The pre-order index. A subtree occupies `subtreeSize` consecutive indexes from its root's. */
+  index: number;
+  subtreeSize: number;
+}
+
+/** The key null holds the root nodes. */
+export type ChildrenByParentId = ReadonlyMap<string | null, readonly ObjectNode[]>;
 
 /** The hierarchy under a filter. Only the matches and their ancestors are visible. */
 export interface FilteredTree {
-  childrenByParentId: ChildrenByParentId;
-  matches: ReadonlySet<MaintenanceObject>;
-  /** The objects that have a match among their descendants. */
-  ancestorIds: ReadonlySet<string>;
+  isMatch: (node: ObjectNode) => boolean;
+  hasVisibleChildren: (node: ObjectNode) => boolean;
+  getVisibleChildren: (parentId: string | null) => ObjectNode[];
 }
 
-export interface TreeNode {
-  id: string;
-  object: MaintenanceObject;
-  depth: number;
-  isMatch: boolean;
-  hasChildren: boolean;
-  isExpanded: boolean;
-}
+/** Omits an object that no root leads to, which is the case until a pull delivers its ancestors. */
+export function buildNodes(objects: Iterable<MaintenanceObject>): ObjectNode[] {
+  const objectsByParentId = groupBy(objects, object => object.parentId);
+  const nodes: ObjectNode[] = [];
+  const stack: ObjectNode[] = [];
 
-export function collectSubtreeIds(
-  childrenByParentId: ChildrenByParentId,
-  rootId: string,
-): ReadonlySet<string> {
-  const ids = new Set([rootId]);
-  // A set's iterator also visits the ids that are added during the loop.
-  for (const id of ids) {
-    childrenByParentId.get(id)?.forEach(child => ids.add(child.id));
-  }
-  return ids;
-}
-
-export function buildFilteredTree(
-  objects: ObjectsById,
-  childrenByParentId: ChildrenByParentId,
-  matches: readonly MaintenanceObject[],
-): FilteredTree {
-  const ancestorIds = new Set<string>();
-  matches.forEach(match => {
-    let ancestorId = match.parentId;
-    while (ancestorId !== null && !ancestorIds.has(ancestorId)) {
-      ancestorIds.add(ancestorId);
-      ancestorId = objects.get(ancestorId)?.parentId ?? null;
-    }
-  });
-  return { childrenByParentId, matches: new Set(matches), ancestorIds };
-}
-
-export function getVisibleChildren(
-  { childrenByParentId, matches, ancestorIds }: FilteredTree,
-  parentId: string | null,
-): MaintenanceObject[] {
-  const children = childrenByParentId.get(parentId) ?? [];
-  return children.filter(child => matches.has(child) || ancestorIds.has(child.id));
-}
-
-/** Returns the visible nodes in depth-first order. It never visits a collapsed subtree. */
-export function flattenTree(
-  tree: FilteredTree,
-  isNodeExpanded: (id: string) => boolean,
-): TreeNode[] {
-  const nodes: TreeNode[] = [];
-  const stack: TreeNode[] = [];
-
-  function pushChildren(parentId: string | null, depth: number): void {
-    for (const object of getVisibleChildren(tree, parentId).reverse()) {
-      const { id } = object;
-      const hasChildren = tree.ancestorIds.has(id);
-      const isExpanded = hasChildren && isNodeExpanded(id);
-      stack.push({ id, object, depth, isMatch: tree.matches.has(object), hasChildren, isExpanded });
-    }
+  function pushChildren(parent: ObjectNode | null, depth: number): void {
+    objectsByParentId
+      .get(parent?.id ?? null)
+      ?.forEach(object =>
+        stack.push({
+          id: object.id,
+          object,
+          parent,
+          depth,
+          searchText: getObjectSearchText(object),
+          index: 0,
+          subtreeSize: 1,
+        }),
+      );
   }
 
   pushChildren(null, 0);
   for (let node = stack.pop(); node; node = stack.pop()) {
+    node.index = nodes.length;
     nodes.push(node);
-    if (node.isExpanded) {
-      pushChildren(node.id, node.depth + 1);
+    pushChildren(node, node.depth + 1);
+  }
+  // In reverse pre-order, every node comes before its parent.
+  for (const { parent, subtreeSize } of nodes.reverse()) {
+    if (parent) {
+      parent.subtreeSize += subtreeSize;
+    }
+  }
+  return nodes;
+}
+
+export function isNodeInSubtree(node: ObjectNode, root: ObjectNode): boolean {
+  return node.index >= root.index && node.index < root.index + root.subtreeSize;
+}
+
+export function buildFilteredTree(
+  nodeCount: number,
+  childrenByParentId: ChildrenByParentId,
+  matches: readonly ObjectNode[],
+): FilteredTree {
+  const matchFlags = new Uint8Array(nodeCount);
+  const ancestorFlags = new Uint8Array(nodeCount);
+  matches.forEach(match => {
+    matchFlags[match.index] = 1;
+    for (let node = match.parent; node && !ancestorFlags[node.index]; node = node.parent) {
+      ancestorFlags[node.index] = 1;
+    }
+  });
+  return {
+    isMatch: node => matchFlags[node.index] === 1,
+    hasVisibleChildren: node => ancestorFlags[node.index] === 1,
+    getVisibleChildren: parentId =>
+      (childrenByParentId.get(parentId) ?? []).filter(
+        ({ index }) => matchFlags[index] || ancestorFlags[index],
+      ),
+  };
+}
+
+/** Returns the visible nodes in depth-first order. It never visits a collapsed subtree. */
+export function flattenTree(tree: FilteredTree, isExpanded: (id: string) => boolean): ObjectNode[] {
+  const nodes: ObjectNode[] = [];
+  const stack = tree.getVisibleChildren(null).reverse();
+  for (let node = stack.pop(); node; node = stack.pop()) {
+    nodes.push(node);
+    if (node.subtreeSize > 1 && isExpanded(node.id)) {
+      stack.push(...tree.getVisibleChildren(node.id).reverse());
     }
   }
   return nodes;

@@ -17,6 +17,7 @@ import { ObjectIconsView } from '../components/ObjectIconsView';
 import { ObjectListView } from '../components/ObjectListView';
 import { ObjectTreeView } from '../components/ObjectTreeView';
 import { SelectionSummary } from '../components/SelectionSummary';
+import { useIsNarrowWindow } from '../components/useIsNarrowWindow';
 import { useSelectionViewModel } from '../viewmodels/useSelectionViewModel';
 
 type ViewName = 'tree' | 'navigator' | 'list' | 'icons';
@@ -29,10 +30,12 @@ const VIEW_OPTIONS: Option<ViewName>[] = [
   { value: 'list', label: t('explorer.views.list'), icon: 'format-list-bulleted' },
   { value: 'icons', label: t('explorer.views.icons'), icon: 'view-grid-outline' },
 ];
+const TEXT_ONLY_VIEW_OPTIONS = VIEW_OPTIONS.map(({ value, label }) => ({ value, label }));
 
 export function ObjectExplorerScreen(): ReactElement {
   const selection = useSelectionViewModel();
   const { filter, sort, matches, totalCount, changeFilter } = selection;
+  const isNarrowWindow = useIsNarrowWindow();
   const [viewName, setViewName] = useLocalValue(VIEW_NAME);
   const [navigatorParentId, setNavigatorParentId] = useState<string | null>(null);
   // Without matches, every tab shows the loading, empty or no-results state of the list.
@@ -42,7 +45,7 @@ export function ObjectExplorerScreen(): ReactElement {
       <ExplorerHeader selection={selection}>
         <SegmentedControl
           variant="header"
-          options={VIEW_OPTIONS}
+          options={isNarrowWindow ? TEXT_ONLY_VIEW_OPTIONS : VIEW_OPTIONS}
           value={viewName}
           onChange={setViewName}
         />

@@ -13,9 +13,11 @@ import { selectPlans } from '../../../shared/store/selectors/plans';
 import { selectToday } from '../../../shared/store/selectors/session';
 import type { RootState } from '../../../shared/store/store';
 import { computeNextDueDates, countOrdersBySubtree } from '../domain/dueWork';
-import { filterObjects, type ObjectFilter } from '../domain/filtering';
-import { type ObjectSort, parseSort, sortObjects } from '../domain/sorting';
-import { buildFilteredTree } from '../domain/tree';
+import { filterNodes, type ObjectFilter } from '../domain/filtering';
+import { buildSortGroups, flattenSortGroups, type ObjectSort, parseSort } from '../domain/sorting';
+import { buildFilteredTree, buildNodes } from '../domain/tree';
+
+export const selectObjectCount = (state: RootState): number => selectObjects(state).size;
 
 export const selectNextDueDates = createSelector(
   [selectObjects, selectPlans, selectUnfinishedOrders],
@@ -32,40 +34,49 @@ export const selectDueCounts = createSelector(
   countOrdersBySubtree,
 );
 
-/** Codes are unique, so they break the ties of every other sort field. */
-const selectObjectsByCode = createSelector([selectObjects], objects =>
-  sortObjects(objects.values(), 'code'),
+const selectCodeGroups = createSelector([selectObjects], objects =>
+  buildSortGroups(buildNodes(objects.values()), 'code'),
 );
 
-const selectSortedObjects = createSelector(
+/** Codes are unique, so they break the ties of every other sort field. */
+const selectNodesByCode = createSelector([selectCodeGroups], groups =>
+  flattenSortGroups(groups, 'ascending'),
+);
+
+const selectSortGroups = createSelector(
   [
-    selectObjectsByCode,
-    (_state: RootState, sort: ObjectSort) => sort,
+    selectCodeGroups,
+    selectNodesByCode,
+    (_state: RootState, sort: ObjectSort) => parseSort(sort).field,
     // With any other sort field, a changed order or plan must not invalidate the result.
     (state: RootState, sort: ObjectSort) =>
       parseSort(sort).field === 'nextDue' ? selectNextDueDates(state) : undefined,
   ],
-  (objects, sort, nextDueDates) => sortObjects(objects, sort, nextDueDates),
+  (codeGroups, nodes, field, nextDueDates) =>
+    field === 'code' ? codeGroups : buildSortGroups(nodes, field, nextDueDates),
 );
 
-const selectChildrenByParentId = createSelector([selectSortedObjects], objects =>
-  groupBy(objects, object => object.parentId),
+const selectSortedNodes = createSelector(
+  [selectSortGroups, (_state: RootState, sort: ObjectSort) => parseSort(sort).direction],
+  flattenSortGroups,
 );
 
-export const selectMatchingObjects = createSelector(
+const selectChildrenByParentId = createSelector([selectSortedNodes], nodes =>
+  groupBy(nodes, node => node.object.parentId),
+);
+
+export const selectMatchingNodes = createSelector(
   [
-    selectSortedObjects,
+    selectSortedNodes,
     (_state: RootState, _sort: ObjectSort, filter: ObjectFilter) => filter,
-    selectChildrenByParentId,
     selectNextDueDates,
     selectToday,
   ],
-  (objects, filter, childrenByParentId, nextDueDates, today) =>
-    filterObjects(objects, filter, { childrenByParentId, nextDueDates, today }),
+  filterNodes,
 );
 
 export const selectFilteredTree = createSelector(
-  [selectObjects, selectChildrenByParentId, selectMatchingObjects],
+  [selectObjectCount, selectChildrenByParentId, selectMatchingNodes],
   buildFilteredTree,
 );
 

@@ -8,7 +8,6 @@ import { useAppSelector, useRecord } from '../../../shared/store/hooks';
 import { selectObjects } from '../../../shared/store/selectors/objects';
 import { selectCanPlan } from '../../../shared/store/selectors/session';
 import { layOutTiles, type Tile } from '../domain/tileLayout';
-import { getVisibleChildren } from '../domain/tree';
 import { selectFilteredTree } from './explorerSelectors';
 import { useOpenObject } from './useOpenObject';
 import type { SelectionViewModel } from './useSelectionViewModel';
@@ -44,9 +43,17 @@ export function useNavigatorViewModel({
   const parent = useRecord('objects', parentId);
   const moves = useTileMoves();
   const tiles = useMemo(
-    () => layOutTiles(getVisibleChildren(tree, parent?.id ?? null), moves.unsavedPositions),
+    () =>
+      layOutTiles(
+        tree.getVisibleChildren(parent?.id ?? null).map(node => node.object),
+        moves.unsavedPositions,
+      ),
     [tree, parent, moves.unsavedPositions],
   );
+
+  function countChildren(object: MaintenanceObject): number {
+    return tree.getVisibleChildren(object.id).length;
+  }
 
   function changeParent(nextParentId: string | null): void {
     moves.setDraftTile(null);
@@ -61,9 +68,9 @@ export function useNavigatorViewModel({
     path: parent ? [...getAncestors(objects, parent), parent] : [],
     tiles,
     canMoveTiles: useAppSelector(selectCanPlan),
-    countChildren: object => getVisibleChildren(tree, object.id).length,
+    countChildren,
     changeParent,
     openTile: ({ object }) =>
-      tree.ancestorIds.has(object.id) ? changeParent(object.id) : openObject(object),
+      countChildren(object) > 0 ? changeParent(object.id) : openObject(object),
   };
 }

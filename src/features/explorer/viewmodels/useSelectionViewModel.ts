@@ -1,12 +1,11 @@
 import { useMemo, useState } from 'react';
 
-import type { MaintenanceObject } from '../../../shared/api/types';
 import { useAppSelector, useRecord } from '../../../shared/store/hooks';
-import { selectObjects } from '../../../shared/store/selectors/objects';
 import { countFilterCriteria, EMPTY_OBJECT_FILTER, type ObjectFilter } from '../domain/filtering';
 import type { ObjectSort } from '../domain/sorting';
+import type { ObjectNode } from '../domain/tree';
 import type { SavedSelection } from '../services/explorerRequests';
-import { selectMatchingObjects } from './explorerSelectors';
+import { selectMatchingNodes, selectObjectCount } from './explorerSelectors';
 
 interface SelectionState {
   /** The id of the saved selection that was applied, until `filter` or `sort` changes. */
@@ -20,7 +19,7 @@ export interface SelectionViewModel {
   sort: ObjectSort;
   isFiltered: boolean;
   savedSelection: SavedSelection | undefined;
-  matches: readonly MaintenanceObject[];
+  matches: readonly ObjectNode[];
   totalCount: number;
   changeFilter: (changes: Partial<ObjectFilter>) => void;
   clearFilter: () => void;
@@ -46,8 +45,8 @@ export function useSelectionViewModel(): SelectionViewModel {
     sort,
     isFiltered: countFilterCriteria(filter) > 0,
     savedSelection: useRecord('selections', selection.id),
-    matches: useAppSelector(state => selectMatchingObjects(state, sort, filter)),
-    totalCount: useAppSelector(state => selectObjects(state).size),
+    matches: useAppSelector(state => selectMatchingNodes(state, sort, filter)),
+    totalCount: useAppSelector(selectObjectCount),
     changeFilter: changes => setSelection({ sort, filter: { ...filter, ...changes } }),
     clearFilter: () => setSelection({ sort, filter: EMPTY_OBJECT_FILTER }),
     changeSort: nextSort => setSelection({ sort: nextSort, filter }),

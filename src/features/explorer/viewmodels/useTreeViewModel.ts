@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import { useLocalValue } from '../../../shared/hooks/useLocalValue';
 import { useAppSelector, useRecord } from '../../../shared/store/hooks';
 import type { LocalValueDefinition } from '../../../shared/store/localValues';
-import { flattenTree, type TreeNode } from '../domain/tree';
+import { type FilteredTree, flattenTree, type ObjectNode } from '../domain/tree';
 import { selectFilteredTree } from './explorerSelectors';
 import type { SelectionViewModel } from './useSelectionViewModel';
 
@@ -13,8 +13,10 @@ const EXPANDED_IDS: LocalValueDefinition<readonly string[]> = {
 };
 
 interface TreeViewModel {
-  nodes: readonly TreeNode[];
-  toggleNode: (node: TreeNode) => void;
+  tree: FilteredTree;
+  nodes: readonly ObjectNode[];
+  isExpanded: (id: string) => boolean;
+  toggleNode: (node: ObjectNode) => void;
   /** The node that was expanded last, or the parent of the one that was collapsed last. */
   activeParentId: string | undefined;
 }
@@ -27,17 +29,24 @@ export function useTreeViewModel({ sort, filter, isFiltered }: SelectionViewMode
   const [toggledIds, setToggledIds] = isFiltered ? collapsedIdsState : expandedIdsState;
   const [activeParentId, setActiveParentId] = useState(filter.locationId);
 
-  const nodes = useMemo(() => {
+  const isExpanded = useMemo(() => {
     const ids = new Set(toggledIds);
-    return flattenTree(tree, id => (isFiltered ? !ids.has(id) : ids.has(id)));
-  }, [tree, toggledIds, isFiltered]);
+    return (id: string) => (isFiltered ? !ids.has(id) : ids.has(id));
+  }, [toggledIds, isFiltered]);
+  const nodes = useMemo(() => flattenTree(tree, isExpanded), [tree, isExpanded]);
 
-  function toggleNode({ id, object, isExpanded }: TreeNode): void {
+  function toggleNode({ id, object }: ObjectNode): void {
     setToggledIds(
       toggledIds.includes(id) ? toggledIds.filter(otherId => otherId !== id) : [...toggledIds, id],
     );
-    setActiveParentId(isExpanded ? object.parentId : id);
+    setActiveParentId(isExpanded(id) ? object.parentId : id);
   }
 
-  return { nodes, toggleNode, activeParentId: useRecord('objects', activeParentId)?.id };
+  return {
+    tree,
+    nodes,
+    isExpanded,
+    toggleNode,
+    activeParentId: useRecord('objects', activeParentId)?.id,
+  };
 }

@@ -11,7 +11,7 @@ export const explorer = {
   dueOrders_other: '{{count}} orders due',
   inParent: 'in {{name}}',
   empty: {
-    title: 'No objects yet – add your first site',
+    title: 'No objects yet –\nadd your first site',
     message: 'Start with a site, then add its buildings, machines and tools.',
     technicianMessage: 'Ask a planner or your administrator to add it for you.',
     addSite: 'Add site',
@@ -43,7 +43,7 @@ export const explorer = {
     direction: 'Order',
     ascending: 'Ascending',
     descending: 'Descending',
-    keys: {
+    fields: {
       name: 'Name',
       code: 'Code',
       type: 'Type',
