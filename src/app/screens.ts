@@ -9,6 +9,7 @@ export { orderDetailScreens } from '../features/orderDetail';
 export { orderScreens } from '../features/orders';
 export { planScreens } from '../features/plans';
 export { presetScreens } from '../features/presets';
+export { reportScreens } from '../features/reports';
 export { settingsScreens } from '../features/settings';
 export { syncScreens } from '../features/sync';
 export { userScreens } from '../features/users';

@@ -8,7 +8,7 @@ import { selectActiveUsers } from '../../store/selectors/users';
 import { Avatar, type FieldFrameProps, PickerField, PickerRow } from '..';
 import { type RecordPickerProps, RecordPickerSheet } from './RecordPickerSheet';
 
-function getUserSearchText(user: User): string {
+export function getUserSearchText(user: User): string {
   return normalizeSearchText(user.displayName);
 }
 

@@ -14,6 +14,7 @@ export * from './plans';
 export * from './presets';
 export * from './records';
 export * from './reminders';
+export * from './reports';
 export * from './resources';
 export * from './settings';
 export * from './sync';

@@ -1,0 +1,63 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+
+import { FieldFrame, Sheet, Typography } from '../../../../shared/components';
+import { t } from '../../../../shared/i18n';
+import { createStyles, radius } from '../../../../shared/theme';
+import { formatCell } from '../../domain/formatReport';
+import { layOutColumns } from '../../domain/tableLayout';
+import type { ReportResult, ReportRow } from '../../domain/types';
+import { DataRow, HeaderRow, type Sorting, TotalsRow } from './TableRows';
+
+type RenderRow = (row: ReportRow, index: number) => ReactElement;
+
+interface Props {
+  result: ReportResult;
+  /** Makes the headers sort the table. */
+  sorting?: Sorting;
+  /** Puts the rows in a list that scrolls between the header and the totals. */
+  renderBody?: (renderRow: RenderRow) => ReactNode;
+}
+
+/** A table that scrolls sideways. A tap on a row shows all its values in full. */
+export function ReportTable({ result, sorting, renderBody }: Props): ReactElement {
+  const styles = useStyles();
+  const [openRow, setOpenRow] = useState<ReportRow | null>(null);
+  const columns = layOutColumns(result, useWindowDimensions().fontScale);
+  const width = columns.reduce((sum, column) => sum + column.width, 0);
+  const renderRow: RenderRow = (row, index) => (
+    <DataRow key={index} columns={columns} row={row} onPress={() => setOpenRow(row)} />
+  );
+  return (
+    <View style={[styles.frame, renderBody && styles.scrollingFrame]}>
+      <ScrollView horizontal bounces={false} contentContainerStyle={styles.content}>
+        <View style={[styles.content, { width }]}>
+          <HeaderRow columns={columns} sorting={sorting} />
+          {renderBody ? renderBody(renderRow) : result.rows.map(renderRow)}
+          <TotalsRow columns={columns} totals={result.totals} />
+        </View>
+      </ScrollView>
+      {openRow && (
+        <Sheet title={t('reports.table.rowDetails')} onClose={() => setOpenRow(null)}>
+          {columns.map(column => (
+            <FieldFrame key={column.key} label={column.label}>
+              <Typography selectable>{formatCell(column, openRow)}</Typography>
+            </FieldFrame>
+          ))}
+        </Sheet>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  frame: {
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.card,
+    backgroundColor: colors.surface,
+  },
+  scrollingFrame: { flex: 1 },
+  content: { flexGrow: 1 },
+}));
