@@ -25,3 +25,18 @@ export async function createInspectionOrder(organisation: TestOrganisation, valu
     ...values,
   });
 }
+
+/** Creates the plan "Weekly check", whose first order is due in two days and generates today. */
+export async function createWeeklyPlan(organisation: TestOrganisation, values = {}) {
+  const machine = await createMachine(organisation);
+  return organisation.api.post('/plans', {
+    objectId: machine.id,
+    title: 'Weekly check',
+    kind: 'inspection',
+    intervalValue: 1,
+    intervalUnit: 'week',
+    startDate: '2027-01-31',
+    leadDays: 2,
+    ...values,
+  });
+}
