@@ -118,6 +118,15 @@ describe('Done tab', () => {
     expect(getListedNumbers()).toEqual(['#3', '#2', '#1']);
   });
 
+  it('does not present the loaded orders as a total while pages remain', async () => {
+    const page = { count: 101, next: 'next', results: [buildDoneOrder(1, '2026-10-01T10:00:00Z')] };
+    await renderWorkOrders([], { handlers: { 'get /orders': () => page } });
+
+    await pressControl('tab', 'Done');
+
+    expect(screen.getByText('1 loaded so far')).toBeOnTheScreen();
+  });
+
   it('searches older orders on the server', async () => {
     const page = { ...EMPTY_PAGE, results: [buildDoneOrder(77, '2025-01-01T10:00:00Z')] };
     await renderWorkOrders([], {

@@ -86,17 +86,26 @@ describe('saving', () => {
     expect(await savePlan()).toEqual({ output: 'email', recipientGroupId: 'group' });
   });
 
-  it("shows the server's message beside the recipient group", async () => {
+  async function saveEmailOutputWithoutGroup() {
     const { handlers } = await renderEditor();
     const fields = { recipientGroupId: ['Choose who receives the e-mail.'] };
     handlers['patch /plans/{id}'] = () => Promise.reject(buildApiError(422, 'invalid', '', fields));
     await pressControl('radio', 'E-mail');
-
     await pressButton('Save plan');
+  }
 
-    expect(
-      screen.getByRole('alert', { name: 'Choose who receives the e-mail.' }),
-    ).toBeOnTheScreen();
+  it("shows the server's message beside the recipient group", async () => {
+    await saveEmailOutputWithoutGroup();
+
+    expect(screen.getByRole('alert', { name: 'Choose who receives the e-mail.' })).toBeOnTheScreen();
+  });
+
+  it('clears the error of the recipient group when that field is hidden', async () => {
+    await saveEmailOutputWithoutGroup();
+
+    await pressControl('radio', 'None');
+
+    expect(screen.queryByText('Check the marked fields.')).toBeNull();
   });
 
   it('saves the schedule basis', async () => {

@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import {
   Card,
@@ -16,7 +16,7 @@ import { t } from '../../../shared/i18n';
 import { formatDay } from '../../../shared/i18n/formatDates';
 import { useAppSelector } from '../../../shared/store/hooks';
 import { selectToday } from '../../../shared/store/selectors/session';
-import { spacing } from '../../../shared/theme';
+import { createStyles, spacing } from '../../../shared/theme';
 import {
   type CalendarState,
   getVisiblePeriod,
@@ -41,6 +41,7 @@ interface Props {
 }
 
 function PeriodNavigation({ viewModel: { setCalendar }, calendar }: Props): ReactElement {
+  const styles = useStyles();
   const today = useAppSelector(selectToday);
   const period = getVisiblePeriod(calendar);
   const title =
@@ -75,6 +76,7 @@ function PeriodNavigation({ viewModel: { setCalendar }, calendar }: Props): Reac
 }
 
 function DayGrid({ viewModel: { tab, list, setCalendar }, calendar }: Props): ReactElement {
+  const styles = useStyles();
   const period = getVisiblePeriod(calendar);
   const weeks = listWeeks(period);
   return (
@@ -116,6 +118,7 @@ function DayGrid({ viewModel: { tab, list, setCalendar }, calendar }: Props): Re
 
 export function OrderCalendar(props: Props): ReactElement {
   const { viewModel, calendar } = props;
+  const styles = useStyles();
   return (
     <Card style={styles.card}>
       <PeriodNavigation {...props} />
@@ -134,11 +137,11 @@ export function OrderCalendar(props: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   card: { gap: 0, padding: spacing.xs },
   navigation: { paddingLeft: spacing.md },
-  week: { flexDirection: 'row' },
+  week: { flexDirection: 'row', paddingVertical: 2, borderBottomWidth: 1, borderColor: colors.border },
   weekday: { paddingBottom: spacing.xs },
   footer: { padding: spacing.sm },
   units: { minWidth: 140 },
-});
+}));

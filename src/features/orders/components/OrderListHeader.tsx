@@ -22,6 +22,9 @@ interface Props {
 function SummaryRow({ viewModel }: Props): ReactElement {
   const { list, calendar, filter, changeFilter, selection, canSelect } = viewModel;
   const today = useAppSelector(selectToday);
+  const countText = viewModel.olderOrders.isComplete
+    ? formatWorkItemCounts(countWorkItems(list.items))
+    : t('orders.list.loadedCount', { count: list.orders.length });
   const printCount = list.orders.filter(order => order.toPrint).length;
   return (
     <Row gap="md">
@@ -29,7 +32,7 @@ function SummaryRow({ viewModel }: Props): ReactElement {
         <Typography variant="label" color="textSecondary">
           {joinDetails(
             calendar?.isDaySelected && formatWeekday(calendar.anchorDay, today),
-            formatWorkItemCounts(countWorkItems(list.items)),
+            countText,
           )}
         </Typography>
       </Column>

@@ -18,6 +18,8 @@ const SYNC_DELAY_MARGIN_DAYS = 7;
 
 export interface OlderOrders {
   page: ServerQuery<{ hasNextPage: boolean }>;
+  /** False while the server may hold matching orders that the store lacks. */
+  isComplete: boolean;
   loadNextPage: () => void;
 }
 
@@ -52,5 +54,5 @@ export function useOlderOrders({ tab, query, filter, period }: WorkListCriteria)
     const oldestReceivedAt = results.at(-1)?.receivedAt ?? '';
     return { hasNextPage: Boolean(next) && oldestReceivedAt >= firstDay };
   });
-  return { page, loadNextPage: () => setPaging({ parametersKey, offset: offset + PAGE_SIZE }) };
+  return { page, isComplete: !isEnabled || (page.status === 'success' && !page.data.hasNextPage), loadNextPage: () => setPaging({ parametersKey, offset: offset + PAGE_SIZE }) };
 }

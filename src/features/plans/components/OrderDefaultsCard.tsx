@@ -29,6 +29,10 @@ export function OrderDefaultsCard({ form }: { form: PlanForm }): ReactElement {
             label={t('plans.form.output')}
             hint={t(`plans.outputs.${output}.description`)}
             options={OUTPUT_OPTIONS}
+            onChange={value => {
+              field.onChange(value);
+              form.clearErrors('recipientGroupId');
+            }}
           />
         )}
       />

@@ -12,6 +12,7 @@ export const orders = {
     search: 'Number, title or object',
     orderCount_one: '1 order',
     orderCount_other: '{{count, number}} orders',
+    loadedCount: '{{count, number}} loaded so far',
     toPrint: 'To print {{count, number}}',
     printAll: 'Print all',
     showOlder: 'Show older orders',
