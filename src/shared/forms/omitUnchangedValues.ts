@@ -1,12 +1,11 @@
-import { shallowEqual } from 'react-redux';
-
 /** Builds a PATCH body that leaves a colleague's concurrent edit of the other fields intact. */
 export function omitUnchangedValues<Values extends object>(
   values: Values,
   initialValues: NoInfer<Values>,
 ): Partial<Values> {
   const changedEntries = Object.entries(values).filter(
-    ([name, value]) => !shallowEqual(value, initialValues[name as keyof Values]),
+    ([name, value]) =>
+      JSON.stringify(value) !== JSON.stringify(initialValues[name as keyof Values]),
   );
   return Object.fromEntries(changedEntries) as Partial<Values>;
 }

@@ -49,7 +49,6 @@ export const planSchema = z
 
 export type PlanForm = FormOf<typeof planSchema>;
 type PlanInput = z.input<typeof planSchema>;
-type PlanValues = z.output<typeof planSchema>;
 
 export function buildNewPlanInput(objectId: string | null, today: string): PlanInput {
   return {
@@ -74,13 +73,4 @@ export function buildNewPlanInput(objectId: string | null, today: string): PlanI
 
 export function buildStoredPlanInput(plan: MaintenancePlan): PlanInput {
   return { ...plan, intervalValue: String(plan.intervalValue), leadDays: String(plan.leadDays) };
-}
-
-/** Returns the `values` that differ from `plan`, so that a colleague's other edits stay. */
-export function pickPlanChanges(plan: MaintenancePlan, values: PlanValues): Partial<PlanValues> {
-  return Object.fromEntries(
-    Object.entries(values).filter(
-      ([name, value]) => JSON.stringify(value) !== JSON.stringify(plan[name as keyof PlanValues]),
-    ),
-  );
 }

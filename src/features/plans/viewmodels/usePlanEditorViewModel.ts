@@ -2,8 +2,7 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import type { MaintenanceObject, MaintenancePlan } from '../../../shared/api/types';
-import { useToast } from '../../../shared/components';
-import { useSubmitForm } from '../../../shared/forms';
+import { omitUnchangedValues, useSubmitForm } from '../../../shared/forms';
 import { useNewRecordId } from '../../../shared/hooks/useNewRecordId';
 import { t } from '../../../shared/i18n';
 import { type RouteParams, useAppNavigation } from '../../../shared/navigation/routes';
@@ -13,7 +12,6 @@ import { selectToday } from '../../../shared/store/selectors/session';
 import {
   buildNewPlanInput,
   buildStoredPlanInput,
-  pickPlanChanges,
   type PlanForm,
   planSchema,
 } from '../domain/planForm';
@@ -34,7 +32,6 @@ export function usePlanEditorViewModel({
 }: RouteParams['PlanEditor']): PlanEditorViewModel {
   const session = useSession();
   const navigation = useAppNavigation();
-  const showToast = useToast();
   const today = useAppSelector(selectToday);
   const newId = useNewRecordId();
   const storedPlan = useRecord('plans', planId);
@@ -48,12 +45,10 @@ export function usePlanEditorViewModel({
       : buildNewPlanInput(objectId ?? null, today),
     save: values =>
       initialPlan
-        ? updatePlan(session, initialPlan.id, pickPlanChanges(initialPlan, values))
+        ? updatePlan(session, initialPlan.id, omitUnchangedValues(values, initialPlan))
         : createPlan(session, { ...values, id: newId }),
-    onSaved: () => {
-      showToast(t('plans.form.saved'));
-      navigation.goBack();
-    },
+    successMessage: t('plans.form.saved'),
+    onSaved: navigation.goBack,
   });
 
   const isRemovedHere = removal.isPending || removal.isFinished;
