@@ -22,7 +22,10 @@ test("dragging a step's handle reorders the plan's checklist", async ({ phone, o
     .toMatchObject([{ text: 'Vent' }, { text: 'Reseal' }, { text: 'Isolate' }]);
 });
 
-test("rescheduling an order does not shift its plan's forecast", async ({ phone, organisation }) => {
+test("rescheduling an order does not shift its plan's forecast", async ({
+  phone,
+  organisation,
+}) => {
   await createWeeklyPlan(organisation);
   await phone.signIn(organisation.planner);
   await phone.openMenuEntry('Work Orders');

@@ -97,7 +97,9 @@ describe('saving', () => {
   it("shows the server's message beside the recipient group", async () => {
     await saveEmailOutputWithoutGroup();
 
-    expect(screen.getByRole('alert', { name: 'Choose who receives the e-mail.' })).toBeOnTheScreen();
+    expect(
+      screen.getByRole('alert', { name: 'Choose who receives the e-mail.' }),
+    ).toBeOnTheScreen();
   });
 
   it('clears the error of the recipient group when that field is hidden', async () => {

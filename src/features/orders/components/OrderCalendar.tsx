@@ -140,7 +140,12 @@ export function OrderCalendar(props: Props): ReactElement {
 const useStyles = createStyles(({ colors }) => ({
   card: { gap: 0, padding: spacing.xs },
   navigation: { paddingLeft: spacing.md },
-  week: { flexDirection: 'row', paddingVertical: 2, borderBottomWidth: 1, borderColor: colors.border },
+  week: {
+    flexDirection: 'row',
+    paddingVertical: 2,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
   weekday: { paddingBottom: spacing.xs },
   footer: { padding: spacing.sm },
   units: { minWidth: 140 },

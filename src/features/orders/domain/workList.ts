@@ -42,6 +42,15 @@ function filterByPeriod(items: readonly WorkItem[], period: Period | null): read
   return period === null ? items : items.filter(item => isInPeriod(getCalendarDay(item), period));
 }
 
+function mergeByDueDate(
+  sortedOrders: readonly WorkItem[],
+  forecastEntries: readonly WorkItem[],
+): readonly WorkItem[] {
+  return forecastEntries.length === 0
+    ? sortedOrders
+    : sortBy(sortedOrders.concat(forecastEntries), item => item.dueDate);
+}
+
 export function buildWorkList(
   { unfinishedOrders, closedOrders, forecastEntries, objects, dueWindow }: WorkListSource,
   { tab, query, filter, period }: WorkListCriteria,
@@ -58,7 +67,7 @@ export function buildWorkList(
   function findTabMatches(): readonly WorkItem[] {
     switch (tab) {
       case 'open':
-        return sortBy(unfinishedMatches.concat(findMatches(forecastEntries)), item => item.dueDate);
+        return mergeByDueDate(unfinishedMatches, findMatches(forecastEntries));
       case 'done':
         return findMatches(closedOrders);
       default:

@@ -54,5 +54,9 @@ export function useOlderOrders({ tab, query, filter, period }: WorkListCriteria)
     const oldestReceivedAt = results.at(-1)?.receivedAt ?? '';
     return { hasNextPage: Boolean(next) && oldestReceivedAt >= firstDay };
   });
-  return { page, isComplete: !isEnabled || (page.status === 'success' && !page.data.hasNextPage), loadNextPage: () => setPaging({ parametersKey, offset: offset + PAGE_SIZE }) };
+  return {
+    page,
+    isComplete: !isEnabled || (page.status === 'success' && !page.data.hasNextPage),
+    loadNextPage: () => setPaging({ parametersKey, offset: offset + PAGE_SIZE }),
+  };
 }
