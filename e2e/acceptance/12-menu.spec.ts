@@ -1,6 +1,17 @@
 import { expect, test } from '../support/fixtures';
 
-const DEFAULT_ENTRIES = ['My Work', 'Objects', 'Work Orders', 'Plans', 'Record Event', 'Reports', 'Import', 'Code Lists', 'Recipients & Printers', 'Users'];
+const DEFAULT_ENTRIES = [
+  'My Work',
+  'Objects',
+  'Work Orders',
+  'Plans',
+  'Record Event',
+  'Reports',
+  'Import',
+  'Code Lists',
+  'Recipients & Printers',
+  'Users',
+];
 
 async function dragEntry(phone, name, targetName) {
   const { mouse } = phone.page;
@@ -26,11 +37,16 @@ test('a hidden and a dragged entry stay so after a restart', async ({ phone, org
 
   await phone.getControl('switch', 'Reports').click();
   await dragEntry(phone, 'My Work', 'Objects');
-  await expect.poll(async () => (await organisation.api.get('/me')).menuConfig[0].id).toBe('myWork');
+  await expect
+    .poll(async () => (await organisation.api.get('/me')).menuConfig[0].id)
+    .toBe('myWork');
   await expect(phone.getSheet('Move My Work')).toBeHidden();
   await phone.restartApp();
 
-  await expectHomeMenu(phone, DEFAULT_ENTRIES.filter(name => name !== 'Reports'));
+  await expectHomeMenu(
+    phone,
+    DEFAULT_ENTRIES.filter(name => name !== 'Reports'),
+  );
 });
 
 test('Reset restores the default menu', async ({ phone, organisation }) => {

@@ -9,7 +9,10 @@ const NEW_PASSWORD = 'seven green valves';
 async function readMailedCode(address) {
   await expect.poll(() => listMessages(address), { timeout: 45_000 }).toHaveLength(1);
   const [{ text }] = await listMessages(address);
-  return /code: (.+)/.exec(text)[1].toLowerCase().replace(/^(\w{4})\W?/, '$1 ');
+  return /code: (.+)/
+    .exec(text)[1]
+    .toLowerCase()
+    .replace(/^(\w{4})\W?/, '$1 ');
 }
 
 test('an invited user joins with the mailed code', async ({ phone, secondPhone, organisation }) => {
@@ -45,7 +48,11 @@ test('a user sets a new password with the mailed reset code', async ({ phone, or
   expect((await connectApi({ email, password: NEW_PASSWORD })).user.role).toBe('technician');
 });
 
-test('a password change signs out only the other phone', async ({ phone, secondPhone, organisation }) => {
+test('a password change signs out only the other phone', async ({
+  phone,
+  secondPhone,
+  organisation,
+}) => {
   await secondPhone.signIn(organisation.technician);
   await phone.signIn(organisation.technician);
   await phone.tapButton('Settings');

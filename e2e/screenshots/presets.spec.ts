@@ -1,7 +1,9 @@
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 
-const LONG_NAME = 'Colour laser printer in the planning office of the filling hall '.repeat(2).slice(0, 120);
+const LONG_NAME = 'Colour laser printer in the planning office of the filling hall '
+  .repeat(2)
+  .slice(0, 120);
 
 test('recipient groups', async ({ phone, demoPlant }) => {
   await phone.signIn(demoPlant.admin);

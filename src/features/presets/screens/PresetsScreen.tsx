@@ -6,7 +6,6 @@ import {
   FloatingButton,
   GradientHeader,
   type IconName,
-  ListRow,
   NoResultsState,
   OfflineBanner,
   RecordList,
@@ -14,11 +13,11 @@ import {
   SearchField,
   SegmentedControl,
   Toolbar,
-  Typography,
 } from '../../../shared/components';
 import { t } from '../../../shared/i18n';
 import { PresetEditor } from '../components/PresetEditor';
-import { getPresetDetails, type Preset, type PresetTable } from '../domain/presets';
+import { PresetRow } from '../components/PresetRow';
+import type { Preset, PresetTable } from '../domain/presets';
 import { usePresetsViewModel } from '../viewmodels/usePresetsViewModel';
 
 const TABLE_ICONS: Record<PresetTable, IconName> = {
@@ -77,19 +76,12 @@ export function PresetsScreen(): ReactElement {
         }
         renderItem={({ item: preset, index }) => (
           <CardSegment isFirst={index === 0} isLast={index === matchingPresets.length - 1}>
-            <ListRow
+            <PresetRow
+              preset={preset}
               icon={TABLE_ICONS[table]}
-              title={preset.name}
-              subtitle={getPresetDetails(preset)}
-              hasChevron
+              planCount={getPlanCount(preset)}
               onPress={() => setEditor({ preset })}
-            >
-              {getPlanCount(preset) > 0 && (
-                <Typography variant="label" color="primary">
-                  {t('presets.planCount', { count: getPlanCount(preset) })}
-                </Typography>
-              )}
-            </ListRow>
+            />
           </CardSegment>
         )}
       />

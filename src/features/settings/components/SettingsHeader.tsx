@@ -10,7 +10,6 @@ import {
   Typography,
 } from '../../../shared/components';
 import { t } from '../../../shared/i18n';
-import { joinDetails } from '../../../shared/i18n/formatRecords';
 
 interface Props {
   user: User;
@@ -27,8 +26,11 @@ export function SettingsHeader({ user, organisation }: Props): ReactElement {
             <Typography variant="heading" color="onPrimary" numberOfLines={2}>
               {user.displayName}
             </Typography>
-            <Typography variant="caption" color="onPrimarySecondary" numberOfLines={3}>
-              {joinDetails(t(`records.roles.${user.role}`), user.email)}
+            <Typography variant="caption" color="onPrimarySecondary">
+              {t(`records.roles.${user.role}`)}
+            </Typography>
+            <Typography variant="caption" color="onPrimarySecondary" numberOfLines={2}>
+              {user.email}
             </Typography>
           </Column>
         </Row>

@@ -26,6 +26,12 @@ export function UsersScreen(): ReactElement {
   const { sheet, setSheet, listActions } = useUserActions();
   const closeSheet = (): void => setSheet(null);
 
+  function openInvitationForm(): void {
+    // The search would hide the invited user.
+    setQuery('');
+    setSheet({ name: 'invitation' });
+  }
+
   return (
     <Screen>
       <GradientHeader title={t('users.title')} subtitle={summary} />
@@ -56,7 +62,7 @@ export function UsersScreen(): ReactElement {
         isLabelVisible
         icon="account-plus-outline"
         label={t('users.invitation.title')}
-        onPress={() => setSheet({ name: 'invitation' })}
+        onPress={openInvitationForm}
       />
       {sheet?.name === 'invitation' && <InvitationSheet onClose={closeSheet} />}
       {sheet?.name === 'actions' && (

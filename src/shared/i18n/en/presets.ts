@@ -1,6 +1,8 @@
 export const presets = {
   title: 'Recipients & Printers',
   name: 'Name',
+  addressCount_one: '1 address',
+  addressCount_other: '{{count}} addresses',
   planCount_one: 'Used by 1 plan',
   planCount_other: 'Used by {{count, number}} plans',
   deletionMessage: '“{{name}}” is deleted for everyone, and removed from the orders that name it.',
