@@ -25,7 +25,7 @@ test('a value of 12 with limits 5 to 10 is flagged and offers a fault event', as
       type: 'fault',
       objectId: order.objectId,
       workOrderId: order.id,
-      description: 'Outlet pressure out of limit (limits 5–10): 12 bar is 2 above the upper limit.',
+      description: 'Outlet pressure (limits 5–10): 12 bar is 2 above the upper limit.',
     },
   ]);
 });

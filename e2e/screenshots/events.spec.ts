@@ -56,7 +56,7 @@ test('event entry and detail', async ({ phone, organisation }) => {
   await captureScreen(phone, 'event-entry-follow-up');
 
   await phone.tapButton('Save event');
-  await phone.tapButton(/^Outlet pressure out of limit/);
+  await phone.tapButton(/^Outlet pressure \(limits/);
   await captureScreen(phone, 'event-detail');
 
   await phone.tapButton('Void event');

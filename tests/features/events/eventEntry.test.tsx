@@ -119,7 +119,7 @@ describe('saving', () => {
     await pressButton('Record fault');
 
     expect(screen.getByLabelText('Description')).toHaveDisplayValue(
-      'Noise out of limit (at most 85): 90 is 5 above the upper limit.',
+      'Noise (at most 85): 90 is 5 above the upper limit.',
     );
   });
 });

@@ -105,7 +105,7 @@ describe('status', () => {
     await renderSyncScreen([STEP_CHANGE], dropRequest);
 
     expect(screen.getByText('Step on order #31')).toBeOnTheScreen();
-    expect(screen.getByText('Today, 01:00 · Check oil level · Not OK · Too low')).toBeOnTheScreen();
+    expect(screen.getByText('01:00 · Check oil level · Not OK · Too low')).toBeOnTheScreen();
   });
 
   it('sends the waiting entries on "Sync now"', async () => {

@@ -13,7 +13,7 @@ import {
 } from '../../../shared/components';
 import { EVENT_TYPE_APPEARANCES } from '../../../shared/components/records/appearance';
 import { CODE_LISTS } from '../../../shared/components/records/options';
-import { OrderStatusPill, WaitingPill } from '../../../shared/components/records/RecordPills';
+import { WaitingPill } from '../../../shared/components/records/RecordPills';
 import { t } from '../../../shared/i18n';
 import { formatFullDate } from '../../../shared/i18n/formatDates';
 import { formatOrderNumber, joinDetails } from '../../../shared/i18n/formatRecords';
@@ -86,8 +86,11 @@ function OrderRow({ orderId, relation }: { orderId: string; relation: string }):
   return (
     <ListRow
       title={order?.title ?? t('events.detail.olderOrder')}
-      subtitle={joinDetails(relation, order && formatOrderNumber(order))}
-      trailing={order && <OrderStatusPill status={order.status} />}
+      subtitle={joinDetails(
+        relation,
+        order && formatOrderNumber(order),
+        order && t(`records.orderStatuses.${order.status}`),
+      )}
       hasChevron
       onPress={() => openOrder(orderId)}
     />

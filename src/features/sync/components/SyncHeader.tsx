@@ -13,7 +13,7 @@ import {
 import { useSyncRefresh } from '../../../shared/hooks/useSyncRefresh';
 import { t } from '../../../shared/i18n';
 import { formatInstant } from '../../../shared/i18n/formatDates';
-import { type SyncSummaryState, useSyncSummary } from '../viewmodels/useSyncSummary';
+import type { SyncSummary, SyncSummaryState } from '../viewmodels/useSyncSummary';
 
 const STATE_ICONS: Record<SyncSummaryState, IconName> = {
   offline: 'cloud-off-outline',
@@ -23,8 +23,7 @@ const STATE_ICONS: Record<SyncSummaryState, IconName> = {
   synced: 'cloud-check-outline',
 };
 
-export function SyncHeader(): ReactElement {
-  const { state, failureCause, waitingCount, lastSyncedAt } = useSyncSummary();
+export function SyncHeader({ state, waitingCount, lastSyncedAt }: SyncSummary): ReactElement {
   const { refreshing, onRefresh } = useSyncRefresh();
   const shownState = refreshing ? 'syncing' : state;
   return (
@@ -35,6 +34,9 @@ export function SyncHeader(): ReactElement {
           ? t('sync.lastSynced', { time: formatInstant(lastSyncedAt) })
           : t('sync.neverSynced')
       }
+      actions={
+        <IconButton variant="header" icon="sync" label={t('sync.syncNow')} onPress={onRefresh} />
+      }
     >
       <HeaderCard>
         <Row gap="md">
@@ -43,16 +45,10 @@ export function SyncHeader(): ReactElement {
             <Typography variant="bodyStrong" color="onPrimary">
               {t(`sync.states.${shownState}`)}
             </Typography>
-            {!!failureCause && (
-              <Typography variant="caption" color="onPrimarySecondary">
-                {failureCause}
-              </Typography>
-            )}
             <Typography variant="caption" color="onPrimarySecondary">
               {t('sync.safeChanges', { count: waitingCount })}
             </Typography>
           </Column>
-          <IconButton variant="header" icon="sync" label={t('sync.syncNow')} onPress={onRefresh} />
         </Row>
       </HeaderCard>
     </GradientHeader>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { CardSegment, Icon, ListRow } from '../../../shared/components';
-import { formatInstant } from '../../../shared/i18n/formatDates';
+import { formatTimeOrDay } from '../../../shared/i18n/formatDates';
 import { joinDetails } from '../../../shared/i18n/formatRecords';
 import type { QueueEntry } from '../../../shared/store/queue';
 import type { RowPosition } from '../viewmodels/syncItems';
@@ -20,7 +20,7 @@ export function WaitingEntryRow({
       <ListRow
         icon={icon}
         title={title}
-        subtitle={joinDetails(formatInstant(operation.recordedAt), content, details)}
+        subtitle={joinDetails(formatTimeOrDay(operation.recordedAt), content, details)}
         trailing={<Icon name="cloud-upload-outline" />}
       />
     </CardSegment>

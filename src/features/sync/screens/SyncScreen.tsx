@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { EmptyState, RecordList, Screen, Typography } from '../../../shared/components';
+import { Banner, EmptyState, RecordList, Screen, Typography } from '../../../shared/components';
 import { t } from '../../../shared/i18n';
 import { useAppSelector } from '../../../shared/store/hooks';
 import type { Rejection } from '../../../shared/sync/rejections';
@@ -12,8 +12,10 @@ import { RejectionEditSheet } from '../components/RejectionEditSheet';
 import { SyncHeader } from '../components/SyncHeader';
 import { WaitingEntryRow } from '../components/WaitingRows';
 import { selectSyncItems, type SyncItem } from '../viewmodels/syncItems';
+import { useSyncSummary } from '../viewmodels/useSyncSummary';
 
 export function SyncScreen(): ReactElement {
+  const summary = useSyncSummary();
   const items = useAppSelector(selectSyncItems);
   const [editedRejection, setEditedRejection] = useState<Rejection | null>(null);
 
@@ -36,12 +38,16 @@ export function SyncScreen(): ReactElement {
 
   return (
     <Screen>
-      <SyncHeader />
+      <SyncHeader {...summary} />
       <RecordList
         itemShape="row"
         data={items}
         getItemType={item => item.type}
         renderItem={renderItem}
+        ListHeaderComponent={
+          summary.failureCause ? <Banner tone="danger" message={summary.failureCause} /> : null
+        }
+        ListHeaderComponentStyle={styles.failureCause}
         emptyState={
           <EmptyState
             icon="cloud-check-outline"
@@ -59,5 +65,6 @@ export function SyncScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  failureCause: { paddingBottom: spacing.md },
   heading: { paddingTop: spacing.xs, paddingBottom: spacing.md },
 });

@@ -10,7 +10,7 @@ import type { RootState } from '../../../shared/store/store';
 
 export type SyncSummaryState = 'offline' | 'failing' | 'syncing' | 'attention' | 'synced';
 
-interface SyncSummary {
+export interface SyncSummary {
   state: SyncSummaryState;
   /** Set while the state is `failing`. */
   failureCause: string | undefined;

@@ -18,7 +18,7 @@ export const events = {
   },
   drafts: {
     title: 'Unfinished drafts',
-    restored: 'Draft restored. It has not been saved yet.',
+    restored: 'Draft restored. Not saved yet.',
     startNew: 'Start new',
     discard: 'Discard draft: {{title}}',
     discardTitle: 'Discard this draft?',

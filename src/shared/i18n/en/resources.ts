@@ -61,7 +61,7 @@ export const resources = {
   },
   faultOffer: {
     title: 'Record a fault?',
-    description: '{{name}} out of limit ({{limits}}): {{violation}}',
+    description: '{{name}} ({{limits}}): {{violation}}',
     confirm: 'Record fault',
     cancel: 'Not now',
   },

@@ -7,7 +7,7 @@ export const sync = {
     offline: 'You are offline',
     failing: 'Sync is failing',
     syncing: 'Syncing…',
-    attention: 'Some entries need your attention',
+    attention: 'Needs your attention',
     synced: 'Up to date',
   },
   safeChanges_zero: 'Nothing is waiting to be sent.',

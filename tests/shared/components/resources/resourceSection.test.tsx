@@ -99,7 +99,7 @@ describe('measurement', () => {
     await pressButton('Save and record fault');
 
     expect(screen.getByLabelText('Description')).toHaveDisplayValue(
-      'Outlet pressure out of limit (limits 5–10): 12 bar is 2 above the upper limit.',
+      'Outlet pressure (limits 5–10): 12 bar is 2 above the upper limit.',
     );
   });
 
