@@ -1,10 +1,7 @@
 import { captureScreen } from '../support/captureScreen';
 import { addStaffTime, fillOutOfLimitMeasurement } from '../support/fieldWork';
 import { expect, test } from '../support/fixtures';
-import { createInspectionOrder, createMachine } from '../support/records';
-
-const LONG_NAME =
-  'Oil-injected rotary screw compressor with refrigerant dryer, heat recovery and variable speed drive in compressor room 2';
+import { createInspectionOrder, createMachine, LONG_NAME } from '../support/records';
 
 test('resource entry', async ({ phone, demoPlant }) => {
   await phone.signIn(demoPlant.technician);

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 
-import { useToast } from '../../../shared/components';
 import type { OperationOf } from '../../../shared/domain/operations';
 import { useSubmitForm } from '../../../shared/forms';
 import { t } from '../../../shared/i18n';
@@ -27,7 +26,6 @@ export function useEventCorrectionViewModel({
 }: EventCorrectionParams): EventForm {
   const session = useSession();
   const navigation = useAppNavigation();
-  const showToast = useToast();
   const [defaultValues] = useState(() => {
     const state = session.store.getState();
     const draft = createDraftFromOperation(operation, selectToday(state));
@@ -38,9 +36,7 @@ export function useEventCorrectionViewModel({
     defaultValues,
     save: values =>
       resendRejection(session, rejection, { ...operation, payload: buildEventPayload(values) }),
-    onSaved: () => {
-      showToast(t('sync.rejection.resent'));
-      navigation.goBack();
-    },
+    successMessage: t('sync.rejection.resent'),
+    onSaved: navigation.goBack,
   });
 }

@@ -1,6 +1,5 @@
 import { useWatch } from 'react-hook-form';
 
-import { useToast } from '../../../shared/components';
 import { describeLimitFault, useFaultOffer } from '../../../shared/components/resources';
 import { isOutOfLimit } from '../../../shared/domain/decimals';
 import { useSubmitForm } from '../../../shared/forms';
@@ -29,7 +28,6 @@ export function useEventEntryViewModel(openedDraft: OpenedDraft): EventEntryView
   const { initialDraft } = openedDraft;
   const session = useSession();
   const navigation = useAppNavigation();
-  const showToast = useToast();
   const { offerFaultEntry } = useFaultOffer();
   const { removeDraft } = useEventDrafts();
 
@@ -55,9 +53,9 @@ export function useEventEntryViewModel(openedDraft: OpenedDraft): EventEntryView
       await enqueueOperations(session, buildEventOperations(values));
       return values;
     },
+    successMessage: t('events.form.saved'),
     onSaved: values => {
       removeDraft(values.id);
-      showToast(t('events.form.saved'));
       navigation.goBack();
       offerFaultForReadings(values);
     },
