@@ -1,6 +1,7 @@
 import { connectApi, type TestOrganisation } from '../support/api';
 import { recordRepair, waitForSync } from '../support/fieldWork';
 import { expect, test } from '../support/fixtures';
+import type { Phone } from '../support/Phone';
 import { createMachine } from '../support/records';
 
 /** Returns the server's events, oldest first, each with the minutes of its staff time entries. */
@@ -10,6 +11,15 @@ async function listRepairs({ api }: TestOrganisation) {
     description,
     minutes: resources.filter(({ parentId }) => parentId === id).map(({ minutes }) => minutes),
   }));
+}
+
+async function signOut(phone: Phone) {
+  await phone.tapButton('Settings');
+  await phone.tapButton('Sign out');
+  await phone.page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Sign out/ })
+    .click();
 }
 
 const BELT_REPAIR = { description: 'Replaced the belt', minutes: [30] };
@@ -94,6 +104,25 @@ test.describe('with a full queue', () => {
     await waitForSync(phone);
     expect(await listRepairs(organisation)).toEqual([BELT_REPAIR, SEAL_REPAIR]);
   });
+});
+
+test('another user on the same phone neither sees nor sends the queue', async ({
+  phone,
+  organisation,
+}) => {
+  await phone.setOffline(true);
+  await recordRepair(phone, 'Replaced the belt');
+  await signOut(phone);
+  await phone.setOffline(false);
+
+  await phone.signIn(organisation.secondTechnician);
+  await waitForSync(phone);
+  expect(await listRepairs(organisation)).toEqual([]);
+
+  await signOut(phone);
+  await phone.signIn(organisation.technician);
+  await waitForSync(phone);
+  expect(await listRepairs(organisation)).toEqual([BELT_REPAIR]);
 });
 
 test('a rejected item in the middle blocks nothing and can be sent again', async ({
