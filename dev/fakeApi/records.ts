@@ -2,6 +2,7 @@
 import { v4 as createUuid } from 'uuid';
 
 import type {
+  Attachment,
   ChangedRecords,
   ChangePage,
   Code,
@@ -172,6 +173,23 @@ export function buildResource(values: Partial<Resource> = {}): Resource {
     USER_ID,
   );
   return { ...resource, version: 1, ...values };
+}
+
+export function buildAttachment(values: Partial<Attachment> = {}): Attachment {
+  return {
+    id: createUuid(),
+    version: 1,
+    parentType: 'object',
+    parentId: createUuid(),
+    kind: 'photo',
+    fileName: 'gauge.jpg',
+    byteSize: 400_000,
+    width: 2048,
+    height: 1536,
+    createdBy: USER_ID,
+    createdAt: CREATED_AT,
+    ...values,
+  };
 }
 
 export function buildChangePage(

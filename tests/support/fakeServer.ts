@@ -1,5 +1,5 @@
 import type { FakeHandlers } from '../../dev/fakeApi/createHttpAdapter';
-import { buildChangePage, buildUser, USER_ID } from '../../dev/fakeApi/records';
+import { buildAttachment, buildChangePage, buildUser, USER_ID } from '../../dev/fakeApi/records';
 import { ApiError } from '../../src/shared/api/ApiError';
 import type { ChangedRecords, User } from '../../src/shared/api/types';
 
@@ -34,6 +34,17 @@ export function answerOperations(result = {}) {
       ...result,
     })),
   }));
+}
+
+/** A handler for `POST /attachments` that stores every upload as a photo. */
+export function acceptUploads() {
+  return jest.fn(({ body }) =>
+    buildAttachment({
+      id: body.get('id'),
+      parentType: body.get('parentType'),
+      parentId: body.get('parentId'),
+    }),
+  );
 }
 
 /** The pull delivers `records`. `POST /sync` never answers, so operations stay in the queue. */

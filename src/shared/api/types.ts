@@ -20,6 +20,7 @@ export type Event = Schemas['Event'];
 export type EventType = Event['type'];
 export type Resource = Schemas['Resource'];
 export type ResourceKind = Resource['kind'];
+export type Attachment = Schemas['Attachment'];
 
 export type ChangePage = Schemas['ChangePage'];
 export type ChangedRecords = Schemas['ChangedRecords'];

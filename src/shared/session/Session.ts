@@ -1,6 +1,7 @@
 import type { Tokens } from '../api/authentication';
 import type { ApiClient } from '../api/client';
 import type { Schemas } from '../api/types';
+import type { FileStore } from '../platform/PlatformAdapters';
 import type { JsonStorage } from '../store/persistence/JsonStorage';
 import type { AppStore } from '../store/store';
 import type { RunExclusive } from '../sync/mutex';
@@ -15,6 +16,7 @@ export interface Session {
   store: AppStore;
   /** Scoped to this server and user. */
   storage: JsonStorage;
+  files: FileStore;
   /** Serialises storage writes that depend on the state before them. */
   runExclusive: RunExclusive;
   getTokens: () => Tokens;
@@ -22,6 +24,8 @@ export interface Session {
   requestSync: () => void;
   /** Like `requestSync`, and resolves when that sync has succeeded or failed. */
   syncNow: () => Promise<void>;
-  /** Cancels all requests, and resolves when the sync loop no longer writes. */
+  /** Runs the upload loop, which the sync loop never waits for. */
+  requestUploads: () => void;
+  /** Cancels all requests, and resolves when the sync and upload loops no longer write. */
   close: () => Promise<void>;
 }

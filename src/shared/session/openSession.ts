@@ -8,10 +8,11 @@ import { createStore } from '../store/store';
 import { createMutex } from '../sync/mutex';
 import { createRetryLoop } from '../sync/retryLoop';
 import { runSyncCycle } from '../sync/syncCycle';
+import { sendUploads } from '../uploads/sendUploads';
 import type { Credentials, Session } from './Session';
 
 interface SessionConfig {
-  adapters: Pick<PlatformAdapters, 'storage' | 'tokenStorage' | 'httpAdapter'>;
+  adapters: Pick<PlatformAdapters, 'storage' | 'tokenStorage' | 'files' | 'httpAdapter'>;
   credentials: Credentials;
   deviceId: string;
   onSessionEnded: () => void;
@@ -48,7 +49,9 @@ export async function openSession({
   }
 
   const transport = createTransport({ serverUrl, adapter: adapters.httpAdapter, signal });
-  const syncLoop = createRetryLoop(() => runSyncCycle(session));
+  const uploadLoop = createRetryLoop(() => sendUploads(session));
+  // A sync may have restored the connection or created an upload's parent.
+  const syncLoop = createRetryLoop(() => runSyncCycle(session).finally(session.requestUploads));
   const session: Session = {
     serverUrl,
     api: createApiClient(
@@ -56,14 +59,16 @@ export async function openSession({
     ),
     store,
     storage,
+    files: adapters.files,
     runExclusive: createMutex(),
     getTokens,
     saveTokens,
     requestSync: () => void syncLoop.requestRun(),
     syncNow: () => syncLoop.requestRun(),
-    close: () => {
+    requestUploads: () => void uploadLoop.requestRun(),
+    close: async () => {
       abortController.abort();
-      return syncLoop.stop();
+      await Promise.all([syncLoop.stop(), uploadLoop.stop()]);
     },
   };
   return session;

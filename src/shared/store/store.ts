@@ -5,10 +5,12 @@ import { localValuesReducer } from './localValues';
 import { queueReducer } from './queue';
 import { replicaReducer } from './replica';
 import { statusReducer } from './status';
+import { uploadsReducer } from './uploads';
 
 const reducers = {
   replica: replicaReducer,
   queue: queueReducer,
+  uploads: uploadsReducer,
   localValues: localValuesReducer,
   status: statusReducer,
 };
@@ -18,7 +20,7 @@ export type RootState = { [Key in keyof typeof reducers]: ReturnType<(typeof red
   signedInUser: User;
 };
 
-export type StoredState = Pick<RootState, 'replica' | 'queue' | 'localValues'>;
+export type StoredState = Pick<RootState, 'replica' | 'queue' | 'uploads' | 'localValues'>;
 export type AppStore = Store<RootState>;
 
 /** Each session has its own store, so a late response cannot reach another user's data. */

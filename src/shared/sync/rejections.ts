@@ -1,10 +1,16 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { dependsOn, getRequiredRecordIds, type Operation } from '../domain/operations';
+import {
+  dependsOn,
+  getCreatedRecordIds,
+  getRequiredRecordIds,
+  type Operation,
+} from '../domain/operations';
 import type { Session } from '../session/Session';
 import type { QueueEntry } from '../store/queue';
 import { selectRejectedEntries } from '../store/selectors/queue';
 import type { RootState } from '../store/store';
+import { removeUploadsOfParents } from '../uploads/uploadActions';
 import { removeQueueEntries, resendQueueEntries } from './queueActions';
 
 /** A rejected entry with the later entries that were rejected for the same reason. */
@@ -62,6 +68,10 @@ export function resendRejection(
   return resendQueueEntries(session, [{ ...cause, operation }, ...dependents]);
 }
 
-export function discardRejection(session: Session, rejection: Rejection): Promise<void> {
-  return removeQueueEntries(session, listRejectedEntries(rejection));
+/** Also removes the photos of the records that the discarded entries would have created. */
+export async function discardRejection(session: Session, rejection: Rejection): Promise<void> {
+  const entries = listRejectedEntries(rejection);
+  const createdIds = entries.flatMap(entry => getCreatedRecordIds(entry.operation));
+  await removeUploadsOfParents(session, createdIds);
+  await removeQueueEntries(session, entries);
 }

@@ -1,4 +1,5 @@
 export * from './auth';
+export * from './capture';
 export * from './charts';
 export * from './codes';
 export * from './common';

@@ -73,7 +73,7 @@ export const sync = {
     recordAsEvent: 'Record as event',
     discardTitle_one: 'Discard this entry?',
     discardTitle_other: 'Discard these {{count}} entries?',
-    discardMessage: 'What you entered will be deleted from this phone.',
+    discardMessage: 'What you entered, with any photos in it, will be deleted from this phone.',
     discarded: 'Discarded',
   },
   conflict: {
