@@ -14,6 +14,12 @@ interface FileDescription {
   title?: string;
 }
 
+export function buildSafeFileName(name: string, extension: string): string {
+  const characters = [...name.replace(UNSAFE_FILE_NAME_CHARACTERS, ' ')];
+  const baseName = characters.slice(0, MAX_FILE_NAME_LENGTH).join('').trim() || 'Wrenchline';
+  return `${baseName}.${extension}`;
+}
+
 /** Returns a function that saves a download and opens the system share sheet for it. */
 export function useFileSharing(): (
   download: DownloadedFile,
@@ -21,10 +27,8 @@ export function useFileSharing(): (
 ) => Promise<void> {
   const { files, sharing } = usePlatform();
   return async (download, { name, extension, title = name }) => {
-    const characters = [...name.replace(UNSAFE_FILE_NAME_CHARACTERS, ' ')];
-    const baseName = characters.slice(0, MAX_FILE_NAME_LENGTH).join('').trim() || 'Wrenchline';
     const file = await files
-      .saveDownload({ ...download, name: `${baseName}.${extension}` })
+      .saveDownload({ ...download, name: buildSafeFileName(name, extension) })
       .catch(throwStorageError);
     await sharing.shareFile(file, title);
   };

@@ -21,6 +21,8 @@ export type RouteParams = {
   Settings: undefined;
   Sync: undefined;
   Scan: undefined;
+  /** Shows the photos of `parentId`, starting at `photoId`. */
+  PhotoViewer: { parentId: string; photoId: string; isReadOnly: boolean };
 
   ObjectExplorer: undefined;
   ObjectDetail: { objectId: string };

@@ -20,6 +20,7 @@ export function createDraft(preset: EventPreset, today: string): EventDraft {
     hasFollowUp: preset?.hasFollowUp ?? false,
     followUp: { id: createUuid(), title: '', dueDate: today },
     resources: [],
+    photoCount: 0,
   };
 }
 

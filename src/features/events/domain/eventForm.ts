@@ -36,6 +36,7 @@ export const eventSchema = z.object({
   hasFollowUp: z.boolean(),
   followUp: z.object({ id: z.string(), title: optionalNameRule, dueDate: z.string() }),
   resources: z.array(z.custom<DraftResource>()),
+  photoCount: z.number(),
 });
 
 export type EventForm = FormOf<typeof eventSchema>;

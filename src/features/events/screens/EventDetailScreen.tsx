@@ -9,6 +9,7 @@ import {
   Screen,
   ScrollContent,
 } from '../../../shared/components';
+import { AttachmentSection } from '../../../shared/components/attachments';
 import { HistoryRecordGate } from '../../../shared/components/records/HistoryRecordGate';
 import { ResourceSection } from '../../../shared/components/resources';
 import { t } from '../../../shared/i18n';
@@ -28,6 +29,7 @@ function EventContent({ event }: { event: Event }): ReactElement {
       <DetailContent header={<EventHeader event={event} />}>
         <VoidedBanner event={event} />
         <DescriptionCard event={event} />
+        <AttachmentSection parentType="event" parentId={event.id} isReadOnly={isVoided} />
         <OrdersCard event={event} />
         <CodesCard event={event} />
         <ResourceSection

@@ -5,6 +5,7 @@ import { BoundField, FormScreen } from '../../../shared/forms';
 import { t } from '../../../shared/i18n';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { DraftList } from '../components/DraftList';
+import { DraftPhotos } from '../components/DraftPhotos';
 import { DraftResources } from '../components/DraftResources';
 import { EventFields } from '../components/EventFields';
 import { type DraftSelection, useDraftSelection } from '../viewmodels/useDraftSelection';
@@ -37,6 +38,11 @@ function EventEntryForm({
       )}
       {otherDrafts.length > 0 && <DraftList drafts={otherDrafts} onResume={resumeDraft} />}
       <EventFields form={form} />
+      <BoundField
+        form={form}
+        name="photoCount"
+        render={field => <DraftPhotos {...field} eventId={initialDraft.id} />}
+      />
       <BoundField
         form={form}
         name="resources"

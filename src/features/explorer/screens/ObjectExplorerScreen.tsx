@@ -8,6 +8,7 @@ import {
   SegmentedControl,
   Toolbar,
 } from '../../../shared/components';
+import { ScanButton } from '../../../shared/components/records/ScanButton';
 import { useLocalValue } from '../../../shared/hooks/useLocalValue';
 import { t } from '../../../shared/i18n';
 import type { LocalValueDefinition } from '../../../shared/store/localValues';
@@ -57,6 +58,7 @@ export function ObjectExplorerScreen(): ReactElement {
             label={t('records.objectSearch')}
             value={filter.text}
             onChange={text => changeFilter({ text })}
+            accessory={<ScanButton />}
           />
         )}
         {selection.isFiltered && <SelectionSummary selection={selection} />}

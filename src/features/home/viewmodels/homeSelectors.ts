@@ -9,11 +9,7 @@ import {
   selectUnassignedOrders,
   selectUnfinishedOrders,
 } from '../../../shared/store/selectors/orders';
-import {
-  selectConflictedEntries,
-  selectRejectedEntries,
-  selectWaitingEntries,
-} from '../../../shared/store/selectors/queue';
+import { selectConflictedEntries } from '../../../shared/store/selectors/queue';
 import {
   selectCanPlan,
   selectCurrentUser,
@@ -21,6 +17,10 @@ import {
   selectIsReplicaComplete,
   selectSyncStatus,
 } from '../../../shared/store/selectors/session';
+import {
+  selectRejectedCount,
+  selectWaitingCount,
+} from '../../../shared/store/selectors/unsentWork';
 import { selectActiveUsers } from '../../../shared/store/selectors/users';
 import type { RootState } from '../../../shared/store/store';
 
@@ -28,7 +28,7 @@ export type SyncState = 'synced' | 'waiting' | 'offline' | 'attention';
 export type SetupStep = 'objects' | 'plans' | 'codes' | 'users';
 
 export function selectSyncState(state: RootState): SyncState {
-  if (selectRejectedEntries(state).length > 0 || selectConflictedEntries(state).length > 0) {
+  if (selectRejectedCount(state) > 0 || selectConflictedEntries(state).length > 0) {
     return 'attention';
   }
   if (!selectIsOnline(state)) {
@@ -37,7 +37,7 @@ export function selectSyncState(state: RootState): SyncState {
   if (selectSyncStatus(state).error) {
     return 'attention';
   }
-  const isCurrent = selectIsReplicaComplete(state) && selectWaitingEntries(state).length === 0;
+  const isCurrent = selectIsReplicaComplete(state) && selectWaitingCount(state) === 0;
   return isCurrent ? 'synced' : 'waiting';
 }
 

@@ -1,8 +1,8 @@
 import type { WorkOrder } from '../../../shared/api/types';
 import { useGenerationOnFocus } from '../../../shared/hooks/useGenerationOnFocus';
 import { useAppSelector } from '../../../shared/store/hooks';
-import { selectRejectedEntries } from '../../../shared/store/selectors/queue';
 import { selectIsAdmin, selectIsReplicaComplete } from '../../../shared/store/selectors/session';
+import { selectRejectedCount } from '../../../shared/store/selectors/unsentWork';
 import { selectNextOrder } from './homeSelectors';
 
 interface HomeViewModel {
@@ -17,7 +17,7 @@ export function useHomeViewModel(): HomeViewModel {
   return {
     isReplicaComplete: useAppSelector(selectIsReplicaComplete),
     isAdmin: useAppSelector(selectIsAdmin),
-    rejectedCount: useAppSelector(state => selectRejectedEntries(state).length),
+    rejectedCount: useAppSelector(selectRejectedCount),
     nextOrder: useAppSelector(selectNextOrder),
   };
 }

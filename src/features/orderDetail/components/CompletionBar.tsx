@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import type { WorkOrder } from '../../../shared/api/types';
 import { Banner, BottomBar, Button, Row } from '../../../shared/components';
+import { AddPhotoButton } from '../../../shared/components/attachments';
 import { CodePickerSheet } from '../../../shared/components/records/CodePicker';
 import { t } from '../../../shared/i18n';
 import type { MissingInput } from '../domain/completion';
@@ -36,6 +37,7 @@ export function CompletionBar({
         />
       )}
       <Row>
+        <AddPhotoButton parentType="work_order" parentId={order.id} />
         {order.status === 'open' ? (
           <Button fill icon="play-outline" label={t('orderDetail.start')} onPress={start.run} />
         ) : (

@@ -9,6 +9,7 @@ import {
   Screen,
   Typography,
 } from '../../../shared/components';
+import { AttachmentSection } from '../../../shared/components/attachments';
 import { CodePickerRow } from '../../../shared/components/records/CodePicker';
 import { HistoryRecordGate } from '../../../shared/components/records/HistoryRecordGate';
 import { ResourceSection } from '../../../shared/components/resources';
@@ -86,6 +87,7 @@ function OrderContent({ order }: { order: WorkOrder }): ReactElement {
             />
           ))}
         </RowCard>
+        <AttachmentSection parentType="work_order" parentId={order.id} isReadOnly={isReadOnly} />
         <OrderEvents orderId={order.id} />
         <OrderLog order={order} />
       </DetailContent>

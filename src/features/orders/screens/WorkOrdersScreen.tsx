@@ -10,6 +10,7 @@ import {
   Toolbar,
 } from '../../../shared/components';
 import { OrderCard } from '../../../shared/components/records/OrderCard';
+import { ScanButton } from '../../../shared/components/records/ScanButton';
 import { t } from '../../../shared/i18n';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { useOpenOrder } from '../../../shared/navigation/useOpenOrder';
@@ -33,7 +34,12 @@ export function WorkOrdersScreen({ navigation, route }: ScreenProps<'WorkOrders'
       <OrderTabsHeader viewModel={viewModel} />
       <Toolbar>
         <OfflineBanner behaviour="readable" />
-        <SearchField label={t('orders.list.search')} value={query} onChange={setQuery} />
+        <SearchField
+          label={t('orders.list.search')}
+          value={query}
+          onChange={setQuery}
+          accessory={<ScanButton />}
+        />
       </Toolbar>
       <RecordList
         // A new key resets the scroll position, which brings the calendar into view.

@@ -12,6 +12,7 @@ import {
   Toolbar,
 } from '../../../shared/components';
 import { PlanRow } from '../../../shared/components/records/PlanRow';
+import { ScanButton } from '../../../shared/components/records/ScanButton';
 import { t } from '../../../shared/i18n';
 import { joinDetails } from '../../../shared/i18n/formatRecords';
 import type { ScreenProps } from '../../../shared/navigation/routes';
@@ -32,7 +33,14 @@ export function PlansScreen({ navigation }: ScreenProps<'Plans'>): ReactElement 
       />
       <Toolbar>
         <OfflineBanner behaviour="readable" />
-        {hasPlans && <SearchField label={t('plans.search')} value={query} onChange={setQuery} />}
+        {hasPlans && (
+          <SearchField
+            label={t('plans.search')}
+            value={query}
+            onChange={setQuery}
+            accessory={<ScanButton />}
+          />
+        )}
       </Toolbar>
       <RecordList
         itemShape="row"

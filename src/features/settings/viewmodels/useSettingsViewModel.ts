@@ -6,8 +6,11 @@ import { t } from '../../../shared/i18n';
 import { useSession, useSessionControls } from '../../../shared/session/SessionContext';
 import { type DeviceSettings, useDeviceSettings } from '../../../shared/settings/deviceSettings';
 import { useAppSelector } from '../../../shared/store/hooks';
-import { selectRejectedEntries, selectWaitingEntries } from '../../../shared/store/selectors/queue';
 import { selectCurrentUser, selectOrganisation } from '../../../shared/store/selectors/session';
+import {
+  selectRejectedCount,
+  selectWaitingCount,
+} from '../../../shared/store/selectors/unsentWork';
 import type { RootState } from '../../../shared/store/store';
 
 export type ThemeChoice = DeviceSettings['theme'];
@@ -22,7 +25,7 @@ interface SettingsViewModel {
 }
 
 function selectUnsentCount(state: RootState): number {
-  return selectWaitingEntries(state).length + selectRejectedEntries(state).length;
+  return selectWaitingCount(state) + selectRejectedCount(state);
 }
 
 export function useSettingsViewModel(): SettingsViewModel {

@@ -10,6 +10,7 @@ import { ConflictCard } from '../components/ConflictCard';
 import { RejectionCard } from '../components/RejectionCard';
 import { RejectionEditSheet } from '../components/RejectionEditSheet';
 import { SyncHeader } from '../components/SyncHeader';
+import { RejectedUploadCard, WaitingUploadRow } from '../components/UploadItems';
 import { WaitingEntryRow } from '../components/WaitingRows';
 import { selectSyncItems, type SyncItem } from '../viewmodels/syncItems';
 import { useSyncSummary } from '../viewmodels/useSyncSummary';
@@ -33,6 +34,10 @@ export function SyncScreen(): ReactElement {
         return <ConflictCard conflict={item.conflict} />;
       case 'waitingEntry':
         return <WaitingEntryRow entry={item.entry} position={item.position} />;
+      case 'rejectedUpload':
+        return <RejectedUploadCard upload={item.upload} />;
+      case 'waitingUpload':
+        return <WaitingUploadRow upload={item.upload} position={item.position} />;
     }
   }
 

@@ -1,8 +1,13 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import type { Upload } from '../../../shared/domain/attachments';
 import { groupBy } from '../../../shared/domain/collections';
 import { t } from '../../../shared/i18n';
 import type { QueueEntry } from '../../../shared/store/queue';
+import {
+  selectRejectedUploads,
+  selectWaitingUploads,
+} from '../../../shared/store/selectors/attachments';
 import {
   selectConflictedEntries,
   selectWaitingEntries,
@@ -21,6 +26,8 @@ export type SyncItem = { id: string } & (
   | { type: 'rejection'; rejection: Rejection }
   | { type: 'conflict'; conflict: Conflict }
   | { type: 'waitingEntry'; entry: QueueEntry; position: RowPosition }
+  | { type: 'rejectedUpload'; upload: Upload }
+  | { type: 'waitingUpload'; upload: Upload; position: RowPosition }
 );
 
 function buildSection(name: 'rejections' | 'conflicts' | 'waiting', items: SyncItem[]): SyncItem[] {
@@ -40,27 +47,47 @@ function buildConflictItems(conflictedEntries: readonly QueueEntry[]): SyncItem[
   );
 }
 
+function buildRejectionItems(rejections: Rejection[], uploads: Upload[]): SyncItem[] {
+  return [
+    ...rejections.map<SyncItem>(rejection => ({
+      id: rejection.cause.operation.id,
+      type: 'rejection',
+      rejection,
+    })),
+    ...uploads.map<SyncItem>(upload => ({ id: upload.id, type: 'rejectedUpload', upload })),
+  ];
+}
+
+function buildWaitingItems(entries: QueueEntry[], uploads: Upload[]): SyncItem[] {
+  const rowCount = entries.length + uploads.length;
+  return [
+    ...entries.map<SyncItem>((entry, index) => ({
+      id: entry.operation.id,
+      type: 'waitingEntry',
+      entry,
+      position: getRowPosition(index, rowCount),
+    })),
+    ...uploads.map<SyncItem>((upload, index) => ({
+      id: upload.id,
+      type: 'waitingUpload',
+      upload,
+      position: getRowPosition(entries.length + index, rowCount),
+    })),
+  ];
+}
+
 /** The sections of the Sync screen as one list, which can hold hundreds of waiting entries. */
 export const selectSyncItems = createSelector(
-  [selectRejections, selectConflictedEntries, selectWaitingEntries],
-  (rejections, conflictedEntries, waitingEntries) => [
-    ...buildSection(
-      'rejections',
-      rejections.map(rejection => ({
-        id: rejection.cause.operation.id,
-        type: 'rejection',
-        rejection,
-      })),
-    ),
+  [
+    selectRejections,
+    selectConflictedEntries,
+    selectWaitingEntries,
+    selectRejectedUploads,
+    selectWaitingUploads,
+  ],
+  (rejections, conflictedEntries, waitingEntries, rejectedUploads, waitingUploads) => [
+    ...buildSection('rejections', buildRejectionItems(rejections, rejectedUploads)),
     ...buildSection('conflicts', buildConflictItems(conflictedEntries)),
-    ...buildSection(
-      'waiting',
-      waitingEntries.map((entry, index) => ({
-        id: entry.operation.id,
-        type: 'waitingEntry',
-        entry,
-        position: getRowPosition(index, waitingEntries.length),
-      })),
-    ),
+    ...buildSection('waiting', buildWaitingItems(waitingEntries, waitingUploads)),
   ],
 );

@@ -1,11 +1,11 @@
 import { describeError } from '../../../shared/i18n/errors';
 import { useAppSelector } from '../../../shared/store/hooks';
-import {
-  selectConflictedEntries,
-  selectRejectedEntries,
-  selectWaitingEntries,
-} from '../../../shared/store/selectors/queue';
+import { selectConflictedEntries } from '../../../shared/store/selectors/queue';
 import { selectIsReplicaComplete, selectSyncStatus } from '../../../shared/store/selectors/session';
+import {
+  selectRejectedCount,
+  selectWaitingCount,
+} from '../../../shared/store/selectors/unsentWork';
 import type { RootState } from '../../../shared/store/store';
 
 export type SyncSummaryState = 'offline' | 'failing' | 'syncing' | 'attention' | 'synced';
@@ -18,10 +18,6 @@ export interface SyncSummary {
   lastSyncedAt: string | null;
 }
 
-function selectWaitingCount(state: RootState): number {
-  return selectWaitingEntries(state).length;
-}
-
 function selectSummaryState(state: RootState): SyncSummaryState {
   if (!state.status.isConnected) {
     return 'offline';
@@ -32,7 +28,7 @@ function selectSummaryState(state: RootState): SyncSummaryState {
   if (!selectIsReplicaComplete(state) || selectWaitingCount(state) > 0) {
     return 'syncing';
   }
-  const noticeCount = selectRejectedEntries(state).length + selectConflictedEntries(state).length;
+  const noticeCount = selectRejectedCount(state) + selectConflictedEntries(state).length;
   return noticeCount > 0 ? 'attention' : 'synced';
 }
 

@@ -14,9 +14,11 @@ interface Props extends FieldBinding<string> {
   label: string;
   /** A button beside the field. */
   accessory?: ReactNode;
+  /** Called by the return key. */
+  onSubmit?: () => void;
 }
 
-export function SearchField({ label, value, onChange, accessory }: Props): ReactElement {
+export function SearchField({ label, value, onChange, accessory, onSubmit }: Props): ReactElement {
   const fieldStyles = useFieldStyles();
   const styles = useStyles();
   return (
@@ -32,6 +34,7 @@ export function SearchField({ label, value, onChange, accessory }: Props): React
           autoCapitalize="none"
           autoCorrect={false}
           returnKeyType="search"
+          onSubmitEditing={onSubmit}
         />
         {value !== '' && (
           <IconButton

@@ -1,15 +1,17 @@
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 
 import type { MaintenanceObject } from '../../api/types';
-import { getAncestors, getObjectSearchText } from '../../domain/objects';
+import { getObjectSearchText } from '../../domain/objects';
 import { t } from '../../i18n';
-import { formatPath, joinDetails } from '../../i18n/formatRecords';
+import { joinDetails } from '../../i18n/formatRecords';
 import { useAppSelector, useRecord } from '../../store/hooks';
 import { selectObjects, selectObjectsByName } from '../../store/selectors/objects';
-import { EmptyState, type FieldFrameProps, PickerField, PickerRow, Row, Typography } from '..';
+import { EmptyState, type FieldFrameProps, PickerField, PickerRow } from '..';
+import { ScannerSheet } from '../scanner/ScannerSheet';
 import { OBJECT_TYPE_ICONS } from './appearance';
+import { buildObjectRowProps } from './objectRowProps';
 import { type RecordPickerProps, RecordPickerSheet } from './RecordPickerSheet';
-import { CalibrationPill, ObjectStatusPill } from './RecordPills';
+import { ScanButton } from './ScanButton';
 
 interface ObjectPickerProps extends RecordPickerProps {
   /** Defaults to all objects that are not retired. Must be a stable function. */
@@ -30,12 +32,28 @@ export function ObjectPickerSheet({
   const objectsById = useAppSelector(selectObjects);
   const sortedObjects = useAppSelector(selectObjectsByName);
   const objects = useMemo(() => sortedObjects.filter(isListed), [sortedObjects, isListed]);
+  const [isScannerOpen, setIsScannerOpen] = useState(false);
+  if (isScannerOpen) {
+    return (
+      <ScannerSheet
+        getDisabledReason={object =>
+          isListed(object) ? getDisabledReason?.(object) : t('scan.notChoosable')
+        }
+        onChoose={objectId => {
+          props.onClose();
+          props.onChange(objectId);
+        }}
+        onClose={() => setIsScannerOpen(false)}
+      />
+    );
+  }
   return (
     <RecordPickerSheet
       {...props}
       items={objects}
       getSearchText={getObjectSearchText}
       searchLabel={t('records.objectSearch')}
+      searchAccessory={<ScanButton onPress={() => setIsScannerOpen(true)} />}
       emptyState={
         <EmptyState
           icon="file-tree-outline"
@@ -43,29 +61,12 @@ export function ObjectPickerSheet({
           message={t('records.noObjects.message')}
         />
       }
-      renderRow={(object, selection) => {
-        const disabledReason = getDisabledReason?.(object);
-        return (
-          <PickerRow
-            {...selection}
-            title={object.name}
-            subtitle={joinDetails(object.code, formatPath(getAncestors(objectsById, object)))}
-            icon={OBJECT_TYPE_ICONS[object.type]}
-            iconTone={disabledReason ? 'neutral' : 'primary'}
-            disabled={disabledReason !== undefined}
-          >
-            <Row wrap gap="xs">
-              {object.status !== 'active' && <ObjectStatusPill status={object.status} />}
-              <CalibrationPill object={object} />
-            </Row>
-            {!!disabledReason && (
-              <Typography variant="caption" color="warning">
-                {disabledReason}
-              </Typography>
-            )}
-          </PickerRow>
-        );
-      }}
+      renderRow={(object, selection) => (
+        <PickerRow
+          {...buildObjectRowProps(objectsById, object, getDisabledReason?.(object))}
+          {...selection}
+        />
+      )}
     />
   );
 }
