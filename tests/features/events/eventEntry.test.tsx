@@ -164,6 +164,28 @@ describe('draft', () => {
     expect(screen.getByRole('button', { name: /Oil leak/ })).toBeOnTheScreen();
   });
 
+  it('takes its photos with it when it is discarded from the list', async () => {
+    const { adapters, restartApp } = await renderFilledEntry();
+    await pressButton('Take photo');
+    await restartApp();
+    await openEventEntry();
+    await pressButton('Start new');
+    await pressButton('Discard draft: Fault on Screw compressor');
+
+    await pressButton('Discard');
+
+    expect(screen.queryByText('Unfinished drafts')).toBeNull();
+    expect(adapters.files.directories.uploads.size).toBe(0);
+  });
+
+  it('counts its photos on the camera button', async () => {
+    await renderFilledEntry();
+
+    await pressButton('Take photo');
+
+    expect(screen.getByRole('button', { name: 'Take photo, 1 added' })).toBeOnTheScreen();
+  });
+
   it('is removed by saving the event', async () => {
     await renderFilledEntry();
     await pressButton('Save event');

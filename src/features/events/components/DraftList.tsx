@@ -23,7 +23,7 @@ interface RowProps {
 
 function DraftRow({ draft, onResume }: RowProps): ReactElement {
   const askConfirmation = useConfirmation();
-  const { removeDraft } = useEventDrafts();
+  const { discardDraft } = useEventDrafts();
   const title = formatEventTitle(draft.type, useRecord('objects', draft.objectId));
   const confirmDiscard = useAction(async () => {
     const isConfirmed = await askConfirmation({
@@ -33,7 +33,7 @@ function DraftRow({ draft, onResume }: RowProps): ReactElement {
       isDestructive: true,
     });
     if (isConfirmed) {
-      removeDraft(draft.id);
+      discardDraft.run(draft.id);
     }
   });
   return (

@@ -4,6 +4,7 @@ import { Banner } from '../../../shared/components';
 import { BoundField, FormScreen } from '../../../shared/forms';
 import { t } from '../../../shared/i18n';
 import type { ScreenProps } from '../../../shared/navigation/routes';
+import { DraftCameraButton } from '../components/DraftCameraButton';
 import { DraftList } from '../components/DraftList';
 import { DraftPhotos } from '../components/DraftPhotos';
 import { DraftResources } from '../components/DraftResources';
@@ -26,6 +27,7 @@ function EventEntryForm({
       badge={objectCode}
       offlineBehaviour="queued"
       submitLabel={t('events.form.submit')}
+      secondaryButton={<DraftCameraButton eventId={initialDraft.id} />}
       onDiscard={discardDraft}
     >
       {isRestored && (

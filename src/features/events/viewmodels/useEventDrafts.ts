@@ -1,7 +1,10 @@
+import { type Action, useAction } from '../../../shared/hooks/useAction';
 import { useLocalValue } from '../../../shared/hooks/useLocalValue';
+import { useSession } from '../../../shared/session/SessionContext';
 import { useAppSelector } from '../../../shared/store/hooks';
 import type { LocalValueDefinition } from '../../../shared/store/localValues';
 import { selectEvents } from '../../../shared/store/selectors/events';
+import { removeUploadsOfParents } from '../../../shared/uploads/uploadActions';
 import type { EventDraft } from '../domain/eventForm';
 
 const STORED_DRAFTS: LocalValueDefinition<EventDraft[]> = { name: 'eventDrafts', defaultValue: [] };
@@ -11,10 +14,13 @@ interface EventDrafts {
   drafts: EventDraft[];
   saveDraft: (draft: EventDraft) => void;
   removeDraft: (id: string) => void;
+  /** Removes a draft together with its photos. */
+  discardDraft: Action<[id: string]>;
 }
 
 /** Each entry has its own draft, so beginning another event never overwrites one. */
 export function useEventDrafts(): EventDrafts {
+  const session = useSession();
   const [storedDrafts, setStoredDrafts] = useLocalValue(STORED_DRAFTS);
   const events = useAppSelector(selectEvents);
   // The app can be killed after enqueueing an event and before removing its draft.
@@ -24,9 +30,19 @@ export function useEventDrafts(): EventDrafts {
     return drafts.filter(draft => draft.id !== id);
   }
 
+  function removeDraft(id: string): void {
+    setStoredDrafts(omitDraft(id));
+  }
+
+  const discardDraft = useAction((id: string) => {
+    removeDraft(id);
+    return removeUploadsOfParents(session, [id]);
+  });
+
   return {
     drafts,
     saveDraft: draft => setStoredDrafts([draft, ...omitDraft(draft.id)]),
-    removeDraft: id => setStoredDrafts(omitDraft(id)),
+    removeDraft,
+    discardDraft,
   };
 }

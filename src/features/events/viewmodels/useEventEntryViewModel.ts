@@ -3,13 +3,11 @@ import { useWatch } from 'react-hook-form';
 import { describeLimitFault, useFaultOffer } from '../../../shared/components/resources';
 import { isOutOfLimit } from '../../../shared/domain/decimals';
 import { useSubmitForm } from '../../../shared/forms';
-import { useAction } from '../../../shared/hooks/useAction';
 import { t } from '../../../shared/i18n';
 import { useAppNavigation } from '../../../shared/navigation/routes';
 import { useSession } from '../../../shared/session/SessionContext';
 import { useRecord } from '../../../shared/store/hooks';
 import { enqueueOperations } from '../../../shared/sync/queueActions';
-import { removeUploadsOfParents } from '../../../shared/uploads/uploadActions';
 import {
   buildEventOperations,
   type EventForm,
@@ -31,7 +29,7 @@ export function useEventEntryViewModel(openedDraft: OpenedDraft): EventEntryView
   const session = useSession();
   const navigation = useAppNavigation();
   const { offerFaultEntry } = useFaultOffer();
-  const { removeDraft } = useEventDrafts();
+  const { removeDraft, discardDraft } = useEventDrafts();
 
   function offerFaultForReadings({ type, objectId, workOrderId, resources }: EventValues): void {
     const findings = resources
@@ -64,11 +62,6 @@ export function useEventEntryViewModel(openedDraft: OpenedDraft): EventEntryView
   });
   useDraftAutosave(form, openedDraft);
 
-  const discardDraft = useAction(() => {
-    removeDraft(initialDraft.id);
-    return removeUploadsOfParents(session, [initialDraft.id]);
-  });
-
   const object = useRecord('objects', useWatch({ control: form.control, name: 'objectId' }));
-  return { form, objectCode: object?.code, discardDraft: discardDraft.run };
+  return { form, objectCode: object?.code, discardDraft: () => discardDraft.run(initialDraft.id) };
 }
