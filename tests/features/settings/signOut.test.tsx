@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildOrder, buildStep, buildUser, USER_ID } from '../../../dev/fakeApi/records';
 import {
+  acceptUploads,
   answerOperations,
   buildApiError,
   buildCredentials,
@@ -29,6 +30,18 @@ async function renderWithUnsentStep(handlePush = dropRequest) {
   });
   await pressButton(/Inspect compressor/);
   await pressControl('checkbox', 'Check oil level');
+  await pressButton('Back');
+  await pressButton('Settings');
+  return app;
+}
+
+async function renderWithUnsentPhoto() {
+  const app = await renderApp({
+    records: { orders: [ORDER] },
+    handlers: { 'post /attachments': dropRequest },
+  });
+  await pressButton(/Inspect compressor/);
+  await pressButton('Take photo');
   await pressButton('Back');
   await pressButton('Settings');
   return app;
@@ -85,6 +98,14 @@ describe('signing out', () => {
     expect(screen.getByText('You have unsent work')).toBeOnTheScreen();
   });
 
+  it('warns about a photo that waits for its upload', async () => {
+    await renderWithUnsentPhoto();
+
+    await pressButton('Sign out');
+
+    expect(screen.getByText('You have unsent work')).toBeOnTheScreen();
+  });
+
   it('stays on Sign-in after a restart', async () => {
     const { restartApp } = await renderWithUnsentStep();
     await signOutDespiteWarning();
@@ -128,6 +149,16 @@ describe('signing out', () => {
     expect(handlers['post /sync'].mock.calls[0][0].body.operations).toMatchObject([
       { type: 'order.step' },
     ]);
+  });
+
+  it("keeps a waiting photo and uploads it at the user's next sign-in", async () => {
+    const { handlers } = await renderWithUnsentPhoto();
+    await signOutDespiteWarning();
+    handlers['post /attachments'] = acceptUploads();
+
+    await signInAs(handlers, { id: USER_ID });
+
+    expect(handlers['post /attachments']).toHaveBeenCalledTimes(1);
   });
 
   it('does not send the queue for another user', async () => {
