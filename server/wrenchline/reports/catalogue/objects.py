@@ -21,7 +21,9 @@ from wrenchline.reports.models import ReportSource
 from wrenchline.resources.models import CalibrationState
 
 UNFINISHED_ORDERS = WorkOrder.objects.filter(status__in=UNFINISHED_STATUSES)
-ACTIVE_PLANS = MaintenancePlan.objects.filter(active=True)
+ACTIVE_PLANS = MaintenancePlan.objects.filter(active=True).exclude(
+    object__status=ObjectStatus.RETIRED
+)
 FAULTS = Event.objects.filter(type=EventType.FAULT, voided_at__isnull=True)
 
 

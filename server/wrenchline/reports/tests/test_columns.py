@@ -120,6 +120,12 @@ def test_resource_of_an_event_takes_the_time_of_the_event(create_event, create_r
     assert list_rows("resources", ["occurredAt"]) == [("2027-02-27T09:00:00Z",)]
 
 
+def test_retired_object_is_not_due_by_its_plans(organisation, create_object, list_rows):
+    PlanFactory(organisation=organisation, object=create_object(status="retired"))
+
+    assert list_rows("objects", ["nextDue"]) == [(None,)]
+
+
 def test_next_due_ignores_closed_orders_and_inactive_plans(
     organisation, create_object, create_order, list_rows
 ):
