@@ -66,3 +66,15 @@ it('remembers a changed server address after a restart', async () => {
 
   expect(screen.getByText('plant.example.org')).toBeOnTheScreen();
 });
+
+it('refuses an unencrypted server address in a release build', async () => {
+  await renderApp({ user: null });
+  await pressButton('Change');
+  await fillField('Server address', 'http://plant.example.org');
+  const releaseMode = jest.replaceProperty(global, '__DEV__', false);
+
+  await pressButton('Save');
+
+  releaseMode.restore();
+  expect(screen.getByText(/begins with https/)).toBeOnTheScreen();
+});

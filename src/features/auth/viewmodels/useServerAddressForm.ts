@@ -9,7 +9,8 @@ const addressSchema = z.object({
   serverUrl: z
     .string()
     .transform(parseServerAddress)
-    .pipe(z.string(t('auth.server.invalid'))),
+    .pipe(z.string(t('auth.server.invalid')))
+    .refine(url => __DEV__ || url.startsWith('https://'), t('auth.server.unencrypted')),
 });
 
 export function useServerAddressForm(onSaved: () => void): FormOf<typeof addressSchema> {

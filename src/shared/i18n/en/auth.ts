@@ -35,6 +35,7 @@ export const auth = {
     hint: 'Your administrator or your invitation tells you the address.',
     placeholder: 'maintenance.example.com',
     invalid: 'Enter an address such as maintenance.example.com.',
+    unencrypted: 'Use an address that begins with https://, so your password is encrypted.',
     missing: 'No server chosen',
     change: 'Change',
   },
