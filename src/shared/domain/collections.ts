@@ -18,6 +18,12 @@ export function groupBy<Item, Key>(
   return groups;
 }
 
+export function splitIntoBatches<Item>(items: readonly Item[], batchSize: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / batchSize) }, (_, index) =>
+    items.slice(index * batchSize, (index + 1) * batchSize),
+  );
+}
+
 export function compareValues<Value extends string | number>(first: Value, second: Value): number {
   if (first === second) {
     return 0;

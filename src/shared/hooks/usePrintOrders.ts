@@ -1,6 +1,6 @@
 import type { RowOf, WorkOrder } from '../api/types';
 import { useConfirmation, useToast } from '../components';
-import { groupBy } from '../domain/collections';
+import { groupBy, splitIntoBatches } from '../domain/collections';
 import { t } from '../i18n';
 import { useSession } from '../session/SessionContext';
 import { selectIsOnline } from '../store/selectors/session';
@@ -62,8 +62,8 @@ export function usePrintOrders(): Action<[orders: readonly WorkOrder[]]> {
       if (printer && !(await announcePrinter(printer))) {
         continue;
       }
-      for (let index = 0; index < printerOrders.length; index += MAX_ORDERS_PER_PDF) {
-        await printBatch(printerOrders.slice(index, index + MAX_ORDERS_PER_PDF), printer?.name);
+      for (const batch of splitIntoBatches(printerOrders, MAX_ORDERS_PER_PDF)) {
+        await printBatch(batch, printer?.name);
       }
     }
   });

@@ -7,8 +7,6 @@ import type { Session } from '../../../shared/session/Session';
 import { selectOrders } from '../../../shared/store/selectors/orders';
 import { enqueueOperations } from '../../../shared/sync/queueActions';
 
-const MAX_MEASUREMENT_NAME_LENGTH = 120;
-
 export interface StepReading {
   step: StepResult;
   measuredValue: string;
@@ -72,7 +70,7 @@ export function recordStepReading(
           parentId: orderId,
           kind: 'measurement',
           stepId: step.id,
-          measurementName: [...step.text].slice(0, MAX_MEASUREMENT_NAME_LENGTH).join(''),
+          measurementName: step.text,
           ...step.measurement,
           ...values,
         },

@@ -1,4 +1,3 @@
-import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 
 import type { PlatformAdapters } from '../PlatformAdapters';
@@ -12,12 +11,13 @@ import { createNotifications } from './notifications';
 import { openSocket } from './openSocket';
 import { photoPicker } from './photoPicker';
 import { sharing } from './sharing';
+import { createStorage } from './storage';
 import { tokenStorage } from './tokenStorage';
 import { uncaughtErrors } from './uncaughtErrors';
 
 export function createNativeAdapters(): PlatformAdapters {
   return {
-    storage: createAsyncStorage('wrenchline'),
+    storage: createStorage(),
     tokenStorage,
     connectivity: createConnectivity(),
     files,
