@@ -98,14 +98,3 @@ export function buildFormInput(values: ObjectValues): z.input<typeof objectSchem
     retirement: DEFAULT_RETIREMENT,
   };
 }
-
-export function pickChangedValues(
-  initialValues: ObjectValues,
-  values: ObjectValues,
-): Partial<ObjectValues> {
-  return Object.fromEntries(
-    Object.entries(values).filter(
-      ([name, value]) => value !== initialValues[name as keyof ObjectValues],
-    ),
-  );
-}

@@ -30,7 +30,7 @@ function ObjectContent({ object }: { object: MaintenanceObject }): ReactElement 
   const objectId = object.id;
   const navigation = useAppNavigation();
   const isHeaderFixed = useHasRoomForFixedHeader();
-  const canExtend = useAppSelector(selectCanPlan) && object.status !== 'retired';
+  const canAddRecords = useAppSelector(selectCanPlan) && object.status !== 'retired';
   const menu = useObjectMenuViewModel(object);
   const viewModel = useObjectDetailViewModel(objectId);
   const { tab, setTab, tabOptions, items, historyPages } = viewModel;
@@ -54,13 +54,13 @@ function ObjectContent({ object }: { object: MaintenanceObject }): ReactElement 
           </Column>
         }
         ListFooterComponent={
-          <TabFooter objectId={objectId} canAddChild={canExtend} viewModel={viewModel} />
+          <TabFooter objectId={objectId} canAddChild={canAddRecords} viewModel={viewModel} />
         }
         ListFooterComponentStyle={items.length > 0 && styles.listFooter}
       />
       <BottomBar>
         <Row>
-          {canExtend && (
+          {canAddRecords && (
             <Button
               variant="secondary"
               label={t('objects.actions.addPlan')}

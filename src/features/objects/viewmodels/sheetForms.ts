@@ -2,7 +2,6 @@
 import { z } from 'zod';
 
 import type { MaintenanceObject } from '../../../shared/api/types';
-import { useToast } from '../../../shared/components';
 import { codeRule, type FormOf, nameRule, useSubmitForm } from '../../../shared/forms';
 import { useFileSharing } from '../../../shared/hooks/useFileSharing';
 import { useNewRecordId } from '../../../shared/hooks/useNewRecordId';
@@ -37,15 +36,14 @@ export function useDuplicationForm({
 }: ObjectSheetProps): FormOf<typeof duplicationSchema> {
   const session = useSession();
   const navigation = useAppNavigation();
-  const showToast = useToast();
   const id = useNewRecordId();
   return useSubmitForm({
     schema: duplicationSchema,
     defaultValues: { code: '', name: object.name },
     save: values => duplicateObject(session, object.id, { ...values, id }),
+    successMessage: t('objects.duplication.done'),
     onSaved: duplicate => {
       onClose();
-      showToast(t('objects.duplication.done'));
       navigation.push('ObjectDetail', { objectId: duplicate.id });
     },
   });
@@ -56,15 +54,12 @@ export function useRetirementForm({
   onClose,
 }: ObjectSheetProps): FormOf<typeof retirementSchema> {
   const session = useSession();
-  const showToast = useToast();
   return useSubmitForm({
     schema: retirementSchema,
     defaultValues: { retirement: DEFAULT_RETIREMENT },
     save: ({ retirement }) => retireObject(session, object.id, retirement),
-    onSaved: () => {
-      onClose();
-      showToast(t('objects.retirement.done'));
-    },
+    successMessage: t('objects.retirement.done'),
+    onSaved: onClose,
   });
 }
 

@@ -3,9 +3,8 @@ import { useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 
 import type { MaintenanceObject, ObjectStatus } from '../../../shared/api/types';
-import { useToast } from '../../../shared/components';
 import { isInSubtree } from '../../../shared/domain/objects';
-import { type FormOf, useSubmitForm } from '../../../shared/forms';
+import { type FormOf, omitUnchangedValues, useSubmitForm } from '../../../shared/forms';
 import { useNewRecordId } from '../../../shared/hooks/useNewRecordId';
 import { t } from '../../../shared/i18n';
 import { useAppNavigation } from '../../../shared/navigation/routes';
@@ -17,7 +16,6 @@ import {
   buildNewObjectValues,
   getEditableValues,
   objectSchema,
-  pickChangedValues,
 } from '../domain/objectForm';
 import { createObject, retireObject, updateObject } from '../services/objectRequests';
 
@@ -35,7 +33,6 @@ export function useObjectFormViewModel(
 ): ObjectFormViewModel {
   const session = useSession();
   const navigation = useAppNavigation();
-  const showToast = useToast();
   const objects = useAppSelector(selectObjects);
   const parent = useRecord('objects', parentId);
   const newId = useNewRecordId();
@@ -54,20 +51,21 @@ export function useObjectFormViewModel(
     if (!object) {
       return createObject(session, { ...values, id: newId });
     }
-    const savedObject = await updateObject(
-      session,
-      object.id,
-      pickChangedValues(initialValues, values),
-    );
-    return isRetirement(values.status) ? retireObject(session, object.id, retirement) : savedObject;
+    const changes = omitUnchangedValues(values, initialValues);
+    if (!isRetirement(values.status)) {
+      return updateObject(session, object.id, changes);
+    }
+    // `retireObject` sets the status in one transaction with the children and orders.
+    await updateObject(session, object.id, { ...changes, status: undefined });
+    return retireObject(session, object.id, retirement);
   }
 
   const form = useSubmitForm({
     schema: objectSchema,
     defaultValues: buildFormInput(initialValues),
     save: saveObject,
+    successMessage: t('objects.form.saved'),
     onSaved: ({ id: objectId }) => {
-      showToast(t('objects.form.saved'));
       if (object) {
         navigation.popTo('ObjectDetail', { objectId });
       } else {

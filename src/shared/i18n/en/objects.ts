@@ -102,7 +102,7 @@ export const objects = {
     explanation_one:
       'The copy gets the same parent and plan, without serial number, history or children.',
     explanation_other:
-      'The copy gets the same parent and all {{count}} plans, without serial number, history or children.',
+      'The copy gets the same parent and {{count}} plans, without serial number, history or children.',
     code: 'New code',
     submit: 'Create copy',
     done: 'Copy created',
@@ -167,11 +167,11 @@ export const logbook = {
 
 export const affectedWork = {
   title: 'Affected work',
-  notice: 'Check what was done with this since its last good calibration.',
+  notice: 'Orders and events that used it since its last good calibration',
   count_one: '1 order or event',
   count_other: '{{count}} orders and events',
-  since: 'used this since its last good calibration on {{date}}.',
-  neverPassed: 'used this. It has never passed a calibration.',
+  since: 'Since the last good calibration, {{date}}',
+  neverPassed: 'All uses, because no calibration has passed yet',
   empty: {
     title: 'No work is affected',
     message: 'No order or event in that time names this as its tool or instrument.',
