@@ -1,9 +1,10 @@
 import type { MaintenanceObject } from '../../../shared/api/types';
-import { groupBy } from '../../../shared/domain/collections';
+import { groupBy, sortBy } from '../../../shared/domain/collections';
+import { getObjectNameKey } from '../../../shared/domain/objects';
 
-/** Returns `root` and its descendants, depth first. Siblings keep their order in `objects`. */
+/** Returns `root` and its descendants, depth first, with siblings sorted by name. */
 export function listSubtree(
-  objects: readonly MaintenanceObject[],
+  objects: Iterable<MaintenanceObject>,
   root: MaintenanceObject,
 ): MaintenanceObject[] {
   const childrenByParent = groupBy(objects, object => object.parentId);
@@ -13,7 +14,7 @@ export function listSubtree(
     // Between two pages of a pull the parent references can form a cycle.
     if (!subtree.has(object.id)) {
       subtree.set(object.id, object);
-      childrenByParent.get(object.id)?.forEach(visitObject);
+      sortBy(childrenByParent.get(object.id) ?? [], getObjectNameKey).forEach(visitObject);
     }
   }
 

@@ -7,7 +7,7 @@ import { isUnfinished } from '../../../shared/domain/orders';
 import { formatPath } from '../../../shared/i18n/formatRecords';
 import { HISTORY_WINDOW_MS } from '../../../shared/store/persistence/replicaStorage';
 import { selectEvents } from '../../../shared/store/selectors/events';
-import { selectObjects, selectObjectsByName } from '../../../shared/store/selectors/objects';
+import { selectObjects } from '../../../shared/store/selectors/objects';
 import { selectOrders } from '../../../shared/store/selectors/orders';
 import { selectPlans } from '../../../shared/store/selectors/plans';
 import type { RootState } from '../../../shared/store/store';
@@ -42,8 +42,8 @@ export const selectChildren = createSelector([selectObjects, selectObjectId], (o
 );
 
 export const selectSubtree = createSelector(
-  [selectObjectsByName, (_state: RootState, root: MaintenanceObject) => root],
-  listSubtree,
+  [selectObjects, (_state: RootState, root: MaintenanceObject) => root],
+  (objects, root) => listSubtree(objects.values(), root),
 );
 
 /** The object's orders, events and changes in the store, with the queue applied, unsorted. */
