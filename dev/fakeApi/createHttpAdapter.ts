@@ -18,6 +18,7 @@ export interface FakeRequest<Body = unknown> {
   query: Record<string, unknown>;
   body: Body;
   headers: InternalAxiosRequestConfig['headers'];
+  onUploadProgress: InternalAxiosRequestConfig['onUploadProgress'];
 }
 
 type Handler<Body, Response> = (request: FakeRequest<Body>) => Response | Promise<Response>;
@@ -73,11 +74,12 @@ function callHandler(handlers: FakeHandlers, config: InternalAxiosRequestConfig)
   const endpoint = `${config.method} ${config.url}`;
   const [id = ''] = /[\da-f]{8}-[\da-f-]{27}/.exec(endpoint) ?? [];
   const untypedHandlers = handlers as Record<string, Handler<unknown, unknown> | undefined>;
-  const handler = untypedHandlers[id ? endpoint.replace(id, '{id}') : endpoint];
+  const handlerKey = id ? endpoint.replace(id, '{id}') : endpoint;
+  const handler = untypedHandlers[handlerKey];
   if (!handler) {
     throw new ApiError(404, {
       code: 'not_found',
-      message: `The fake API has no ${endpoint}.`,
+      message: `The fake API does not cover "${handlerKey}". Use the real server for this.`,
       fields: {},
     });
   }
@@ -87,5 +89,6 @@ function callHandler(handlers: FakeHandlers, config: InternalAxiosRequestConfig)
     body,
     query: (config.params ?? {}) as FakeRequest['query'],
     headers: config.headers,
+    onUploadProgress: config.onUploadProgress,
   });
 }

@@ -3,6 +3,7 @@ export { codeScreens } from '../features/codes';
 export { eventScreens } from '../features/events';
 export { explorerScreens } from '../features/explorer';
 export { homeScreens } from '../features/home';
+export { importScreens } from '../features/import';
 export { menuScreens } from '../features/menu';
 export { objectScreens } from '../features/objects';
 export { orderDetailScreens } from '../features/orderDetail';

@@ -7,6 +7,7 @@ export * from './diagnostics';
 export * from './events';
 export * from './explorer';
 export * from './home';
+export * from './imports';
 export * from './menu';
 export * from './objects';
 export * from './orderDetail';

@@ -1,0 +1,8 @@
+import type { PickedFile } from '../../../shared/platform/PlatformAdapters';
+
+/** The server enforces the same limit. */
+export const MAX_FILE_SIZE_MB = 20;
+
+export function exceedsSizeLimit({ byteSize }: PickedFile): boolean {
+  return byteSize > MAX_FILE_SIZE_MB * 1024 * 1024;
+}
