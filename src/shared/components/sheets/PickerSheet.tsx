@@ -80,18 +80,24 @@ function SearchableList<Item extends { id: string }>({
   );
 }
 
-type Props<Item> = PickerListProps<Item> & Pick<SheetFrameProps, 'title' | 'onClose' | 'accessory'>;
+interface Props<Item>
+  extends PickerListProps<Item>, Pick<SheetFrameProps, 'title' | 'onClose' | 'accessory'> {
+  /** A `BottomBar` that stays visible below the list. */
+  footer?: ReactNode;
+}
 
 /** A searchable, virtualised list for choosing one of many items. */
 export function PickerSheet<Item extends { id: string }>({
   title,
   onClose,
   accessory,
+  footer,
   ...listProps
 }: Props<Item>): ReactElement {
   return (
     <SheetFrame isFullHeight title={title} onClose={onClose} accessory={accessory}>
       <SearchableList {...listProps} />
+      {footer}
     </SheetFrame>
   );
 }
