@@ -6,9 +6,9 @@ import { Typography } from '../base/Typography';
 import { Column, Row } from '../layout/Flex';
 import type { ChartProps } from './chartData';
 import { ChartFrame } from './ChartFrame';
-import type { Plot } from './ChartLabels';
-import { computeTicks, createScale, listValues } from './chartLayout';
+import { computeTicks, createScale, listValues, type Plot } from './chartLayout';
 import { describeChart } from './describeChart';
+import { positionBarLabel } from './valueLabels';
 
 const BAR_WIDTH_RATIO = 0.68;
 const MAX_BAR_WIDTH = 48;
@@ -78,7 +78,7 @@ export function BarChart({ title, points, ticks, orientation = 'vertical' }: Pro
       title={title}
       points={points}
       ticks={ticks ?? computeTicks([0, ...listValues(points)])}
-      minLabelValue={0}
+      positionValueLabel={positionBarLabel}
       renderMarks={plot => <VerticalBars plot={plot} />}
     />
   );

@@ -6,16 +6,17 @@ import { t } from '../../i18n';
 import { spacing, useTheme } from '../../theme';
 import { Typography } from '../base/Typography';
 import type { ChartProps } from './chartData';
-import { ChartLabels, LABEL_HEIGHT, type Plot, useLabelWidthEstimate } from './ChartLabels';
-import { createScale, positionPoints } from './chartLayout';
+import { ChartLabels, useLabelWidthEstimate } from './ChartLabels';
+import { createScale, type Plot, positionPoints } from './chartLayout';
 import { describeChart, describePoint } from './describeChart';
+import { LABEL_HEIGHT, type PositionValueLabel } from './valueLabels';
 
 const CHART_HEIGHT = 210;
 const MIN_EDGE_INSET = 8;
 const MAX_POINT_COUNT_WITHOUT_HINT = 6;
 
 interface Props extends Required<ChartProps> {
-  minLabelValue?: number;
+  positionValueLabel: PositionValueLabel;
   /** Returns the SVG elements that are drawn over the grid. */
   renderMarks: (plot: Plot) => ReactNode;
 }
@@ -25,7 +26,7 @@ export function ChartFrame({
   title,
   points,
   ticks,
-  minLabelValue,
+  positionValueLabel,
   renderMarks,
 }: Props): ReactElement {
   const { colors } = useTheme();
@@ -78,7 +79,7 @@ export function ChartFrame({
             />
           )}
         </Svg>
-        <ChartLabels plot={plot} ticks={ticks} minLabelValue={minLabelValue} />
+        <ChartLabels plot={plot} ticks={ticks} positionValueLabel={positionValueLabel} />
       </View>
       {(selectedPoint !== undefined || points.length > MAX_POINT_COUNT_WITHOUT_HINT) && (
         <Typography variant="caption" color={selectedPoint ? 'text' : 'textSecondary'} isCentered>

@@ -4,27 +4,12 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../theme';
 import { Typography } from '../base/Typography';
 import type { ChartTick } from './chartData';
-import {
-  findExtremes,
-  type PlottedPoint,
-  removeOverlappingLabels,
-  type Scale,
-} from './chartLayout';
+import { findExtremes, type Plot, type PlottedPoint, removeOverlappingLabels } from './chartLayout';
+import { LABEL_HEIGHT, type PositionValueLabel } from './valueLabels';
 
-export const LABEL_HEIGHT = 22;
 const MAX_LABEL_FONT_SCALE = 1.3;
 const MAX_LABEL_LENGTH = 14;
 const CHARACTER_WIDTH = 7;
-
-/** The geometry of a chart, in points from its top left corner. */
-export interface Plot {
-  left: number;
-  right: number;
-  top: number;
-  bottom: number;
-  points: readonly PlottedPoint[];
-  scaleY: Scale;
-}
 
 /** Returns a function that estimates a label's width at the phone's text size, with its margin. */
 export function useLabelWidthEstimate(): (text: string) => number {
@@ -70,36 +55,34 @@ function Label({ kind, text, x, y, width }: LabelProps): ReactElement {
 interface Props {
   plot: Plot;
   ticks: readonly ChartTick[];
-  /** Value labels stay above this axis value, such as the baseline of bars. */
-  minLabelValue?: number;
+  positionValueLabel: PositionValueLabel;
 }
 
 /** Labels both axes and the values. If not all values fit, it labels the extremes and the last. */
-export function ChartLabels({ plot, ticks, minLabelValue = -Infinity }: Props): ReactElement {
+export function ChartLabels({ plot, ticks, positionValueLabel }: Props): ReactElement {
   const { left, right, bottom, points, scaleY } = plot;
   const estimateWidth = useLabelWidthEstimate();
   const clampX = (x: number, width: number): number => Math.min(x, right + spacing.sm - width / 2);
 
-  function buildValueLabel({ x, value, valueLabel, isOutOfLimit }: PlottedPoint): LabelProps {
-    const width = estimateWidth(valueLabel);
-    return {
-      kind: isOutOfLimit ? 'violation' : 'value',
-      text: valueLabel,
-      x: Math.max(clampX(x, width), left - spacing.xs + width / 2),
-      y: scaleY(Math.max(value ?? 0, minLabelValue)) - LABEL_HEIGHT / 2 - 1,
-      width,
-    };
+  /** The list is empty if the label would cover other marks. */
+  function buildValueLabel(point: PlottedPoint): LabelProps[] {
+    const { value, valueLabel: text, isOutOfLimit } = point;
+    const width = estimateWidth(text);
+    const x = Math.max(clampX(point.x, width), left - spacing.xs + width / 2);
+    const halfTextWidth = (width - spacing.sm) / 2;
+    const y = positionValueLabel(plot, value ?? 0, [x - halfTextWidth, x + halfTextWidth]);
+    return y === null ? [] : [{ kind: isOutOfLimit ? 'violation' : 'value', text, x, y, width }];
   }
 
   function buildValueLabels(): LabelProps[] {
     const pointsWithValue = points.filter(point => point.value !== null);
-    const labels = removeOverlappingLabels(pointsWithValue.map(buildValueLabel));
+    const labels = removeOverlappingLabels(pointsWithValue.flatMap(buildValueLabel));
     if (labels.length === pointsWithValue.length) {
       return labels;
     }
     const { highest, lowest } = findExtremes(points);
     const keyPoints = [highest, pointsWithValue.at(-1), lowest].filter(point => !!point);
-    return removeOverlappingLabels(keyPoints.map(buildValueLabel));
+    return removeOverlappingLabels(keyPoints.flatMap(buildValueLabel));
   }
 
   // One width for all categories keeps the interval between their labels regular.

@@ -4,8 +4,8 @@ import { Circle, Line, Path, Rect } from 'react-native-svg';
 import { useTheme } from '../../theme';
 import type { ChartProps, LimitBand } from './chartData';
 import { ChartFrame } from './ChartFrame';
-import type { Plot } from './ChartLabels';
-import { buildLinePath, computeTicks, listValues } from './chartLayout';
+import { buildLinePath, computeTicks, listValues, type Plot } from './chartLayout';
+import { positionLineLabel } from './valueLabels';
 
 const MAX_LARGE_MARKER_COUNT = 31;
 const DIAMOND_PATH = 'm0 -6 l6 6 l-6 6 l-6 -6 z';
@@ -84,6 +84,7 @@ export function LineChart({ title, points, ticks, limitBand }: Props): ReactElem
       title={title}
       points={points}
       ticks={ticks ?? computeTicks([...listValues(points), ...limits])}
+      positionValueLabel={positionLineLabel}
       renderMarks={plot => (
         <>
           {limitBand && limits.length > 0 && <LimitArea plot={plot} band={limitBand} />}

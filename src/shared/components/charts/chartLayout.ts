@@ -49,6 +49,16 @@ export interface PlottedPoint extends ChartPoint {
   x: number;
 }
 
+/** The geometry of a chart, in points from its top left corner. */
+export interface Plot {
+  left: number;
+  right: number;
+  top: number;
+  bottom: number;
+  points: readonly PlottedPoint[];
+  scaleY: Scale;
+}
+
 /** Positions `points` from `startX` to `endX`: by `timestamp` if all have one, otherwise evenly. */
 export function positionPoints(
   points: readonly ChartPoint[],
