@@ -26,12 +26,12 @@ test('an orders report for the last 30 days exports its chosen columns and rows'
   await phone.tapButton('Date range: All dates');
   await phone.getControl('radio', 'Last 30 days').click();
   await phone.tapButton('Done');
-  await phone.tapButton('Choose columns');
+  await phone.tapButton('Choose');
   await phone.tapButton('Clear');
   for (const label of ['Title', 'Due date', 'Object code', 'Status']) {
     await phone.getControl('checkbox', label).click();
   }
-  await phone.tapButton('Close');
+  await phone.getSheet('Columns').getByRole('button', { name: 'Done' }).click();
   await phone.getControl('tab', 'Table').click();
   await phone.tapButton('Sort by Due date');
 

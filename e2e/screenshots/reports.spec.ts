@@ -20,6 +20,8 @@ test('reports and charts', async ({ phone, demoPlant }) => {
     ['Orders by month', 'report-bar-chart'],
     ['Faults by object', 'report-category-chart'],
     ['Staff time by week', 'report-line-chart'],
+    ['On-time completion by month', 'report-percent-chart'],
+    ['Overdue orders', 'report-table-totals'],
   ]) {
     await openReport(phone, reportName);
     await captureScreen(phone, screenName);
@@ -44,10 +46,10 @@ test('report builder', async ({ phone, demoPlant }) => {
   await phone.getButton('Remove column Failed step').scrollIntoViewIfNeeded();
   await captureScreen(phone, 'report-columns');
 
-  await phone.tapButton('Choose columns');
+  await phone.tapButton('Choose');
   await captureScreen(phone, 'report-column-picker');
 
-  await phone.tapButton('Close');
+  await phone.getSheet('Columns').getByRole('button', { name: 'Done' }).click();
   await phone.getControl('tab', 'Table').click();
   await phone.tapButton('Sort by Order');
   await phone.tapButton('Next page');
@@ -62,6 +64,12 @@ test('report builder', async ({ phone, demoPlant }) => {
   await phone.page.route('**/reports/export*', () => {});
   await phone.tapButton('Export to Excel');
   await captureScreen(phone, 'report-exporting');
+
+  await phone.getControl('tab', 'Set up').click();
+  await phone.chooseOption('Group by', 'Week');
+  await phone.chooseOption('Chart shows', 'Staff time');
+  await phone.getButton('Remove column Staff time').scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'report-grouping');
 });
 
 test('report templates', async ({ phone, organisation }) => {

@@ -124,12 +124,18 @@ describe('preview', () => {
     expect(screen.getByText('Nothing to report')).toBeOnTheScreen();
   });
 
-  it('marks a filter whose record was deleted', async () => {
-    const templates = [{ ...TEMPLATE, filter: { objectIds: [buildObject().id] } }];
+  it('removes only the deleted records from the filters of a refused template', async () => {
+    const object = buildObject();
+    const deletedId = buildObject().id;
+    const filter = { locationId: deletedId, objectIds: [deletedId, object.id] };
+    const { getLastRequest } = await renderBuilder(/Orders · All dates/, {
+      records: { objects: [object], templates: [{ ...TEMPLATE, filter }] },
+      handlers: { 'post /reports/run': jest.fn().mockRejectedValue(buildApiError(422, 'invalid')) },
+    });
 
-    await renderBuilder(/Orders · All dates/, { records: { templates } });
+    await pressButton('Remove deleted entries');
 
-    expect(screen.getByRole('button', { name: 'Object: Deleted entry' })).toBeOnTheScreen();
+    expect(getLastRequest().body.filter).toEqual({ objectIds: [object.id] });
   });
 });
 

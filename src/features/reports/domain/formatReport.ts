@@ -5,26 +5,26 @@ import { formatDecimal } from '../../../shared/domain/decimals';
 import { t } from '../../../shared/i18n';
 import { formatFullDate, formatInstant } from '../../../shared/i18n/formatDates';
 import { formatMinutes, formatOrderNumber } from '../../../shared/i18n/formatRecords';
-import type { Tables } from '../../../shared/store/tables';
 import { findByKey } from './definition';
 import type {
   Catalogue,
   DateRange,
   Definition,
-  FilterValue,
   ReportColumn,
-  ReportFilter,
   ReportRow,
   ReportSource,
 } from './types';
 
 const EMPTY_CELL_TEXT = '–';
 
-function findChoiceLabel(choices: ReportColumn['choices'], value: unknown): string | undefined {
+export function findChoiceLabel(
+  choices: ReportColumn['choices'],
+  value: unknown,
+): string | undefined {
   return choices.find(choice => choice.value === value)?.label;
 }
 
-function formatBoolean(value: boolean): string {
+export function formatBoolean(value: boolean): string {
   return t(value ? 'reports.yes' : 'reports.no');
 }
 
@@ -84,34 +84,4 @@ export function formatDateRange(catalogue: Catalogue, range: DateRange | null): 
     return `${formatRangeEnd(range.startDate)} – ${formatRangeEnd(range.endDate)}`;
   }
   return findChoiceLabel(catalogue.relativeRanges, range?.relative) ?? t('reports.dateRange.all');
-}
-
-function findItemLabel(filter: ReportFilter, item: string, tables: Tables): string | undefined {
-  switch (filter.input) {
-    case 'choices':
-      return findChoiceLabel(filter.choices, item);
-    case 'location':
-    case 'objects':
-      return tables.objects.get(item)?.name;
-    case 'users':
-      return tables.users.get(item)?.displayName;
-    case 'codes':
-      return tables.codes.get(item)?.text;
-    default:
-      return item;
-  }
-}
-
-export function formatFilterValue(
-  filter: ReportFilter,
-  value: FilterValue,
-  tables: Tables,
-): string {
-  if (typeof value === 'boolean') {
-    return formatBoolean(value);
-  }
-  return [value]
-    .flat()
-    .map(item => findItemLabel(filter, item, tables) ?? t('reports.filters.deletedRecord'))
-    .join(', ');
 }

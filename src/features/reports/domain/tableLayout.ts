@@ -3,7 +3,7 @@ import type { ReportColumn, ReportResult } from './types';
 
 const NUMERIC_TYPES: ReportColumn['type'][] = ['integer', 'decimal', 'percent', 'minutes'];
 const CHARACTER_WIDTH = 7.5;
-const CELL_PADDING = 22;
+const CELL_PADDING = 21;
 const MIN_CHARACTER_COUNT = 5;
 const SORT_ICON_CHARACTER_COUNT = 1;
 const MAX_CHARACTER_COUNT = 26;
@@ -32,10 +32,11 @@ export function layOutColumns(
       ...column.label.split(' ').map(word => word.length + SORT_ICON_CHARACTER_COUNT),
       ...rows.map(row => formatCell(column, row).length),
     );
-    const textWidth = Math.min(characterCount, maxCharacterCount) * CHARACTER_WIDTH * fontScale;
+    const lineLength =
+      column.type === 'text' ? Math.min(characterCount, maxCharacterCount) : characterCount;
     return {
       ...column,
-      width: textWidth + CELL_PADDING,
+      width: lineLength * CHARACTER_WIDTH * fontScale + CELL_PADDING,
       isNumeric: NUMERIC_TYPES.includes(column.type),
       growFactor: characterCount,
     };

@@ -1,5 +1,5 @@
 import { useAppSelector } from '../../../shared/store/hooks';
-import { formatFilterValue } from '../domain/formatReport';
+import { formatFilterValue } from '../domain/filterValues';
 import type { ReportFilter } from '../domain/types';
 import type { DefinitionEditor } from './useDefinitionEditor';
 

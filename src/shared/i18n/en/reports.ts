@@ -35,6 +35,11 @@ export const reports = {
     contains: 'Contains',
     apply: 'Apply filter',
     deletedRecord: 'Deleted entry',
+    stale: {
+      title: 'A filter is out of date',
+      message: 'This report filters by an object or a code that has been deleted.',
+      remove: 'Remove deleted entries',
+    },
     noItemsTitle: 'Nothing to choose',
     noItems: 'Your organisation has no entries for this filter yet.',
   },

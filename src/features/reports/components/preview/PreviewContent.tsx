@@ -2,15 +2,21 @@ import type { ComponentProps, ReactElement } from 'react';
 
 import { EmptyState, ScrollContent } from '../../../../shared/components';
 import { t } from '../../../../shared/i18n';
+import { useAppSelector } from '../../../../shared/store/hooks';
+import type { Tables } from '../../../../shared/store/tables';
 import { isRunnable } from '../../domain/definition';
+import { removeDeletedRecords } from '../../domain/filterValues';
 import type { ReportBuilderViewModel } from '../../viewmodels/useReportBuilderViewModel';
 import { QueryPlaceholder } from '../QueryPlaceholder';
 import { ChartTab } from './ChartTab';
 import { TableTab } from './TableTab';
 
 /** Returns what the user must change before the tab can show anything, or null. */
-function findEmptyState(builder: ReportBuilderViewModel): ComponentProps<typeof EmptyState> | null {
-  const { definition, setDefinition, setSheet } = builder.editor;
+function findEmptyState(
+  builder: ReportBuilderViewModel,
+  tables: Tables,
+): ComponentProps<typeof EmptyState> | null {
+  const { source, definition, setDefinition, setSheet } = builder.editor;
   const { query } = builder.preview;
   const noChart = { icon: 'chart-bar', title: t('reports.chart.emptyTitle') } as const;
   if (builder.tab === 'chart' && definition.groupBy === null) {
@@ -41,6 +47,19 @@ function findEmptyState(builder: ReportBuilderViewModel): ComponentProps<typeof 
       action: { label: t('reports.columns.choose'), onPress: () => setSheet({ kind: 'columns' }) },
     };
   }
+  const repairedDefinition = removeDeletedRecords(source, definition, tables);
+  if (query.status === 'error' && repairedDefinition !== definition) {
+    return {
+      icon: 'filter-variant-remove',
+      tone: 'warning',
+      title: t('reports.filters.stale.title'),
+      message: t('reports.filters.stale.message'),
+      action: {
+        label: t('reports.filters.stale.remove'),
+        onPress: () => setDefinition(repairedDefinition),
+      },
+    };
+  }
   if (query.status === 'success' && query.data.rowCount === 0) {
     return {
       icon: 'table-search',
@@ -58,7 +77,8 @@ function findEmptyState(builder: ReportBuilderViewModel): ComponentProps<typeof 
 
 export function PreviewContent({ builder }: { builder: ReportBuilderViewModel }): ReactElement {
   const { query, result } = builder.preview;
-  const emptyState = findEmptyState(builder);
+  const tables = useAppSelector(state => state.replica.tables);
+  const emptyState = findEmptyState(builder, tables);
   if (emptyState) {
     return (
       <ScrollContent>

@@ -7,7 +7,7 @@ import { createStyles, radius } from '../../../../shared/theme';
 import { formatCell } from '../../domain/formatReport';
 import { layOutColumns } from '../../domain/tableLayout';
 import type { ReportResult, ReportRow } from '../../domain/types';
-import { DataRow, HeaderRow, type Sorting, TotalsRow } from './TableRows';
+import { DataRow, HeaderRow, ROW_PADDING, type Sorting, TotalsRow } from './TableRows';
 
 type RenderRow = (row: ReportRow, index: number) => ReactElement;
 
@@ -15,8 +15,8 @@ interface Props {
   result: ReportResult;
   /** Makes the headers sort the table. */
   sorting?: Sorting;
-  /** Puts the rows in a list that scrolls between the header and the totals. */
-  renderBody?: (renderRow: RenderRow) => ReactNode;
+  /** Puts the rows in a list that scrolls below the header. */
+  renderBody?: (renderRow: RenderRow, totalsRow: ReactElement) => ReactNode;
 }
 
 /** A table that scrolls sideways. A tap on a row shows all its values in full. */
@@ -24,17 +24,27 @@ export function ReportTable({ result, sorting, renderBody }: Props): ReactElemen
   const styles = useStyles();
   const [openRow, setOpenRow] = useState<ReportRow | null>(null);
   const columns = layOutColumns(result, useWindowDimensions().fontScale);
-  const width = columns.reduce((sum, column) => sum + column.width, 0);
+  const width = columns.reduce((sum, column) => sum + column.width, 2 * ROW_PADDING);
   const renderRow: RenderRow = (row, index) => (
     <DataRow key={index} columns={columns} row={row} onPress={() => setOpenRow(row)} />
   );
+  const totalsRow = <TotalsRow columns={columns} totals={result.totals} />;
   return (
     <View style={[styles.frame, renderBody && styles.scrollingFrame]}>
-      <ScrollView horizontal bounces={false} contentContainerStyle={styles.content}>
+      <ScrollView
+        horizontal
+        persistentScrollbar
+        bounces={false}
+        contentContainerStyle={styles.content}
+      >
         <View style={[styles.content, { width }]}>
           <HeaderRow columns={columns} sorting={sorting} />
-          {renderBody ? renderBody(renderRow) : result.rows.map(renderRow)}
-          <TotalsRow columns={columns} totals={result.totals} />
+          {renderBody?.(renderRow, totalsRow) ?? (
+            <>
+              {result.rows.map(renderRow)}
+              {totalsRow}
+            </>
+          )}
         </View>
       </ScrollView>
       {openRow && (

@@ -8,6 +8,8 @@ import { formatCell, formatTotal } from '../../domain/formatReport';
 import type { TableColumn } from '../../domain/tableLayout';
 import type { Definition, ReportRow } from '../../domain/types';
 
+export const ROW_PADDING = spacing.xs;
+
 export interface Sorting {
   sort: Definition['sort'];
   onSort: (columnKey: string) => void;
@@ -129,7 +131,7 @@ export function TotalsRow({
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  row: { flexDirection: 'row', minHeight: TOUCH_TARGET_SIZE },
+  row: { flexDirection: 'row', minHeight: TOUCH_TARGET_SIZE, paddingHorizontal: ROW_PADDING },
   insetRow: { backgroundColor: colors.surfaceInset },
   separatedRow: { borderTopWidth: 1, borderColor: colors.border },
   cell: {

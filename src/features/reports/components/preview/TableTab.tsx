@@ -59,13 +59,14 @@ export function TableTab({ builder: { editor, preview }, result }: Props): React
           sort: definition.sort,
           onSort: key => setDefinition(toggleSort(definition, key)),
         }}
-        renderBody={renderRow => (
+        renderBody={(renderRow, totalsRow) => (
           <FlatList
             // A new key scrolls another page or order to its top.
             key={JSON.stringify([preview.offset, definition.sort])}
             data={result.rows}
             keyExtractor={(_row, index) => String(index)}
             renderItem={({ item, index }) => renderRow(item, index)}
+            ListFooterComponent={totalsRow}
             initialNumToRender={14}
             refreshing={false}
             onRefresh={preview.query.reload}

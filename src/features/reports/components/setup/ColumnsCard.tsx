@@ -62,10 +62,7 @@ export function ColumnsCard({ editor }: { editor: DefinitionEditor }): ReactElem
       title={t('reports.columns.heading')}
       icon="view-column-outline"
       accessory={
-        <TextButton
-          label={t('reports.columns.choose')}
-          onPress={() => setSheet({ kind: 'columns' })}
-        />
+        <TextButton label={t('common.choose')} onPress={() => setSheet({ kind: 'columns' })} />
       }
       summary={
         <>

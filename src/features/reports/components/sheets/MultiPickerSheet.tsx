@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 
 import {
+  BottomBar,
+  Button,
   EmptyState,
   Icon,
   ListRow,
@@ -54,6 +56,11 @@ export function MultiPickerSheet<Item extends { id: string }>({
       renderRow={renderRow}
       accessory={
         ids.length > 0 && <TextButton label={t('common.clear')} onPress={() => onChange([])} />
+      }
+      footer={
+        <BottomBar>
+          <Button label={t('reports.done')} onPress={sheetProps.onClose} />
+        </BottomBar>
       }
       emptyState={
         <EmptyState
