@@ -90,7 +90,7 @@ export function ChartLabels({ plot, ticks, positionValueLabel }: Props): ReactEl
   const categoryLabels = points.map<LabelProps>(point => ({
     kind: 'category',
     text: point.shortLabel,
-    x: clampX(point.x, categoryWidth),
+    x: clampX(point.x, estimateWidth(point.shortLabel)),
     y: bottom + LABEL_HEIGHT / 2 + spacing.xs,
     width: categoryWidth + spacing.xs,
   }));

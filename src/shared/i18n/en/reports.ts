@@ -75,6 +75,7 @@ export const reports = {
     total: 'Total',
     sortBy: 'Sort by {{label}}',
     sorted: { asc: '{{label}}, sorted ascending', desc: '{{label}}, sorted descending' },
+    scrollHint: 'Swipe for all {{columnCount}} columns',
     rowDetails: 'Row details',
     showAll: 'Show all {{rowCount, number}} rows',
     page: '{{first, number}}–{{last, number}} of {{rowCount, number}}',

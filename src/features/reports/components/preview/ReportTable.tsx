@@ -3,7 +3,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { FieldFrame, Sheet, Typography } from '../../../../shared/components';
 import { t } from '../../../../shared/i18n';
-import { createStyles, radius } from '../../../../shared/theme';
+import { createStyles, radius, spacing } from '../../../../shared/theme';
 import { formatCell } from '../../domain/formatReport';
 import { layOutColumns } from '../../domain/tableLayout';
 import type { ReportResult, ReportRow } from '../../domain/types';
@@ -23,8 +23,10 @@ interface Props {
 export function ReportTable({ result, sorting, renderBody }: Props): ReactElement {
   const styles = useStyles();
   const [openRow, setOpenRow] = useState<ReportRow | null>(null);
-  const columns = layOutColumns(result, useWindowDimensions().fontScale);
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const columns = layOutColumns(result, fontScale);
   const width = columns.reduce((sum, column) => sum + column.width, 2 * ROW_PADDING);
+  const isWiderThanScreen = width > windowWidth - 2 * spacing.lg;
   const renderRow: RenderRow = (row, index) => (
     <DataRow key={index} columns={columns} row={row} onPress={() => setOpenRow(row)} />
   );
@@ -47,6 +49,11 @@ export function ReportTable({ result, sorting, renderBody }: Props): ReactElemen
           )}
         </View>
       </ScrollView>
+      {isWiderThanScreen && (
+        <Typography variant="caption" color="textSecondary" isCentered style={styles.scrollHint}>
+          {t('reports.table.scrollHint', { columnCount: columns.length })}
+        </Typography>
+      )}
       {openRow && (
         <Sheet title={t('reports.table.rowDetails')} onClose={() => setOpenRow(null)}>
           {columns.map(column => (
@@ -70,4 +77,5 @@ const useStyles = createStyles(({ colors }) => ({
   },
   scrollingFrame: { flex: 1 },
   content: { flexGrow: 1 },
+  scrollHint: { flexShrink: 0, padding: spacing.xs, borderTopWidth: 1, borderColor: colors.border },
 }));
