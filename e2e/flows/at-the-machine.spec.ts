@@ -41,7 +41,7 @@ test('an offline scan, reading, fault with photo and completion reach a second d
   await secondPhone.openMenuEntry('Work Orders');
   await secondPhone.getControl('tab', 'Done').click();
   await secondPhone.tapButton(/Out of limit.*Inspect compressor/);
-  await secondPhone.tapButton(/Outlet pressure out of limit/);
+  await secondPhone.tapButton(/above the upper limit/);
   await secondPhone.tapButton('Photo 1 of 1');
   await expect(secondPhone.page.getByAltText('Photo 1 of 1')).toHaveJSProperty(
     'naturalWidth',

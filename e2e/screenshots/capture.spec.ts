@@ -48,7 +48,7 @@ test('scanned object with its photo and manual', async ({ phone, demoPlant }) =>
   await captureScreen(phone, 'scan-result');
 
   await phone.tapButton(/^Screw compressor 1/);
-  await phone.getButton('Add PDF').scrollIntoViewIfNeeded();
+  await phone.getControl('tab', 'Files 2').click();
   await captureScreen(phone, 'object-attachments');
 
   await phone.tapButton('Photo 1 of 1');

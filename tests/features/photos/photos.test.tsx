@@ -45,6 +45,7 @@ async function renderObject(attachments = [], user = {}) {
   await fillField('Code or serial number', 'CMP-01');
   await pressButton('Find object');
   await pressButton(/Screw compressor/);
+  await pressControl('tab', /^Files/);
   return app;
 }
 
@@ -94,6 +95,32 @@ describe('adding a photo', () => {
     await pressButton('Sync: changes waiting');
 
     expect(screen.getByText('Photo · Inspect dryer')).toBeOnTheScreen();
+  });
+});
+
+describe('signing out', () => {
+  async function renderSignOutQuestion() {
+    const app = await renderOrder([buildOrderPhoto()]);
+    await pressButton('Take photo');
+    await pressButton('Back');
+    await pressButton('Settings');
+    await pressButton('Sign out');
+    return app;
+  }
+
+  it('warns about a waiting photo', async () => {
+    await renderSignOutQuestion();
+
+    expect(screen.getByText(/^1 change has not/)).toBeOnTheScreen();
+  });
+
+  it('removes cached photos and keeps the waiting one', async () => {
+    const { adapters } = await renderSignOutQuestion();
+
+    await pressButton('Sign out anyway');
+
+    const { downloads, uploads } = adapters.files.directories;
+    expect([downloads.size, uploads.size]).toEqual([0, 1]);
   });
 });
 

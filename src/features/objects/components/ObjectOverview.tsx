@@ -11,7 +11,6 @@ import {
   TextButton,
   Typography,
 } from '../../../shared/components';
-import { AttachmentSection } from '../../../shared/components/attachments';
 import { t } from '../../../shared/i18n';
 import { useAppNavigation } from '../../../shared/navigation/routes';
 import { useAppSelector } from '../../../shared/store/hooks';
@@ -43,7 +42,7 @@ function TextBlock({ label, text }: { label: string; text: string }): ReactEleme
   );
 }
 
-/** The notices, notes and attachments between the header and the tabs. */
+/** The notices and the notes between the header and the tabs. */
 export function ObjectOverview({ object }: { object: MaintenanceObject }): ReactElement {
   const navigation = useAppNavigation();
   const locationPath = useAppSelector(state => selectLocationPath(state, object));
@@ -81,7 +80,6 @@ export function ObjectOverview({ object }: { object: MaintenanceObject }): React
           ))}
         </Card>
       )}
-      <AttachmentSection parentType="object" parentId={object.id} />
     </>
   );
 }

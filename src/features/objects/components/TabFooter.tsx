@@ -1,6 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { Button, type ButtonProps, EmptyState, type IconName } from '../../../shared/components';
+import {
+  Button,
+  type ButtonProps,
+  Column,
+  EmptyState,
+  type IconName,
+} from '../../../shared/components';
+import { AttachmentSection } from '../../../shared/components/attachments';
 import { t } from '../../../shared/i18n';
 import { useAppNavigation } from '../../../shared/navigation/routes';
 import { useAppSelector } from '../../../shared/store/hooks';
@@ -66,5 +73,11 @@ export function TabFooter({ objectId, canAddChild, viewModel }: Props): ReactEle
         return <EmptyTab tab={tab} />;
       }
       return <OlderRecordsStatus subject={tab} query={trendQuery} />;
+    case 'files':
+      return (
+        <Column gap="md">
+          <AttachmentSection parentType="object" parentId={objectId} />
+        </Column>
+      );
   }
 }

@@ -5,6 +5,7 @@ import type { Option } from '../../../shared/components';
 import type { ServerQuery } from '../../../shared/hooks/useServerQuery';
 import { t } from '../../../shared/i18n';
 import { useAppSelector } from '../../../shared/store/hooks';
+import { selectAttachmentsOfParent } from '../../../shared/store/selectors/attachments';
 import { buildTimeline, mergeEntries, type TimelineItem } from '../domain/history';
 import type { Trend } from '../domain/trends';
 import { fetchHistoryPage } from '../services/historyRequests';
@@ -17,7 +18,7 @@ import {
 import { type EntryPages, useEntryPages } from './useEntryPages';
 import { useTrends } from './useTrends';
 
-const TABS = ['history', 'plans', 'children', 'trends'] as const;
+const TABS = ['history', 'plans', 'children', 'trends', 'files'] as const;
 
 export type DetailTab = (typeof TABS)[number];
 
@@ -40,6 +41,7 @@ export function useObjectDetailViewModel(objectId: string): ObjectDetailViewMode
   const [tab, setTab] = useState<DetailTab>('history');
   const plans = useAppSelector(state => selectPlansOfObject(state, objectId));
   const children = useAppSelector(state => selectChildren(state, objectId));
+  const fileCount = useAppSelector(state => selectAttachmentsOfParent(state, objectId).length);
   const storedEntries = useAppSelector(state => selectStoredEntries(state, objectId));
   const windowStart = useAppSelector(selectWindowStart);
   const historyPages = useEntryPages(objectId, fetchHistoryPage);
@@ -58,12 +60,15 @@ export function useObjectDetailViewModel(objectId: string): ObjectDetailViewMode
         return children.map(child => ({ kind: 'child', id: child.id, child }));
       case 'trends':
         return trends.map(trend => ({ kind: 'trend', id: trend.id, trend }));
+      case 'files':
+        return [];
     }
   }, [tab, storedEntries, serverEntries, windowStart, plans, children, trends]);
 
   const itemCounts: Partial<Record<DetailTab, number>> = {
     plans: plans.length,
     children: children.length,
+    files: fileCount,
   };
   const tabOptions = TABS.map(value => {
     const label = t(`objects.tabs.${value}`);

@@ -15,10 +15,11 @@ export const scan = {
   manualEntry: 'Code or serial number',
   find: 'Find object',
   again: 'Scan again',
-  denied: 'Allow the camera in your phone’s settings, or type the code from the label above.',
+  denied: 'Allow the camera in your phone’s settings, or type the label’s code in the field above.',
   cameraFailure: {
     title: 'The camera did not start',
-    message: 'Close other apps that use it and try again, or type the code from the label above.',
+    message:
+      'Close other apps that use it and try again, or type the label’s code in the field above.',
   },
   unknown: {
     title: 'Unknown label',
