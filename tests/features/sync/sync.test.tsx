@@ -81,7 +81,7 @@ describe('status', () => {
   it('shows the time of the last sync', async () => {
     await renderSyncScreen([], dropRequest);
 
-    expect(screen.getByText('Last synced: Today, 01:00')).toBeOnTheScreen();
+    expect(screen.getByText('Last synced 01:00')).toBeOnTheScreen();
   });
 
   it('counts the changes that are waiting offline', async () => {

@@ -12,7 +12,7 @@ import {
 } from '../../../shared/components';
 import { useSyncRefresh } from '../../../shared/hooks/useSyncRefresh';
 import { t } from '../../../shared/i18n';
-import { formatInstant } from '../../../shared/i18n/formatDates';
+import { formatTimeOrDay } from '../../../shared/i18n/formatDates';
 import type { SyncSummary, SyncSummaryState } from '../viewmodels/useSyncSummary';
 
 const STATE_ICONS: Record<SyncSummaryState, IconName> = {
@@ -31,7 +31,7 @@ export function SyncHeader({ state, waitingCount, lastSyncedAt }: SyncSummary): 
       title={t('sync.title')}
       subtitle={
         lastSyncedAt
-          ? t('sync.lastSynced', { time: formatInstant(lastSyncedAt) })
+          ? t('sync.lastSynced', { time: formatTimeOrDay(lastSyncedAt) })
           : t('sync.neverSynced')
       }
       actions={

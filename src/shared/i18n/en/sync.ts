@@ -1,7 +1,7 @@
 export const sync = {
   title: 'Sync',
   syncNow: 'Sync now',
-  lastSynced: 'Last synced: {{time}}',
+  lastSynced: 'Last synced {{time}}',
   neverSynced: 'Not synced yet',
   states: {
     offline: 'You are offline',
