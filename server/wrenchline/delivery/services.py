@@ -30,7 +30,11 @@ def request_email(
             f"Order #{order.number} was already sent. Send it again?", "resend_needs_confirmation"
         )
     write.update_record(
-        order, recipient_group=recipient_group, email_status=EmailStatus.PENDING, email_error=""
+        order,
+        recipient_group=recipient_group,
+        email_status=EmailStatus.PENDING,
+        email_error="",
+        email_retry_until=None,
     )
     publish_task(send_order_emails, [order.id])
 

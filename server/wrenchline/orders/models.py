@@ -86,6 +86,8 @@ class WorkOrder(CodedModel):
         max_length=8, choices=EmailStatus, default=EmailStatus.NONE, editable=False
     )
     email_error = models.TextField(blank=True, editable=False)
+    # Set while the scheduled job retries a failed e-mail.
+    email_retry_until = models.DateTimeField(null=True, editable=False)
     pdf_sent_at = models.DateTimeField(null=True, editable=False)
     printer = models.ForeignKey(
         PrinterPreset, null=True, editable=False, on_delete=models.PROTECT, related_name="orders"
@@ -107,6 +109,11 @@ class WorkOrder(CodedModel):
                 fields=["organisation", "number"],
                 condition=models.Q(email_status=EmailStatus.PENDING),
                 name="order_with_pending_email",
+            ),
+            models.Index(
+                fields=["email_retry_until"],
+                condition=models.Q(email_retry_until__isnull=False),
+                name="order_with_email_retry",
             ),
             # With the included columns, a default report by period reads only this index.
             models.Index(

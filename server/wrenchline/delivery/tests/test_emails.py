@@ -132,7 +132,9 @@ def test_unavailable_mail_server_fails_the_order(create_order, settings, unavail
     order = send_and_reload(create_order())
 
     assert order.email_status == "failed"
-    assert order.email_error == "The mail server could not be reached."
+    assert order.email_error == (
+        "The mail server could not be reached. Wrenchline keeps trying for 24 hours."
+    )
 
 
 def test_deleted_group_fails_the_order(create_order, recipient_group, admin_client):
