@@ -82,7 +82,13 @@ USE_I18N = False
 
 DATABASES = {"default": env.db_url("DATABASE_URL")}
 DATABASES["default"].setdefault("OPTIONS", {}).update(
-    pool={"min_size": 1, "max_size": env.int("DATABASE_POOL_SIZE", default=10), "timeout": 10},
+    pool={
+        "min_size": 1,
+        "max_size": env.int("DATABASE_POOL_SIZE", default=10),
+        "timeout": 10,
+        # Caps the pool's backoff. By default it sleeps for up to two minutes during an outage.
+        "reconnect_timeout": 5,
+    },
     options="-c lock_timeout=10s",
 )
 DATABASES["default"]["CONN_HEALTH_CHECKS"] = True

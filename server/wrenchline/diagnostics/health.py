@@ -1,6 +1,7 @@
 from datetime import datetime
 
 from django.conf import settings
+from django.db import connection
 from django.db.models import TextChoices
 from django.utils import timezone
 from redis import Redis, RedisError
@@ -8,6 +9,7 @@ from redis import Redis, RedisError
 from wrenchline.diagnostics.models import JobRun
 
 GENERATION_JOB_NAME = "generation"
+DATABASE_TIMEOUT_SECONDS = 2
 REDIS_TIMEOUT_SECONDS = 0.5
 
 
@@ -25,6 +27,14 @@ def record_generation_run() -> None:
 def get_last_generation_time() -> datetime | None:
     runs = JobRun.objects.filter(job_name=GENERATION_JOB_NAME)
     return runs.values_list("finished_at", flat=True).first()
+
+
+def check_database_connection() -> None:
+    """Raise `OperationalError` if the pool has no connection within `DATABASE_TIMEOUT_SECONDS`."""
+    pool = connection.pool  # type: ignore[attr-defined]
+    pool.open()
+    with connection.wrap_database_errors:
+        pool.putconn(pool.getconn(timeout=DATABASE_TIMEOUT_SECONDS))
 
 
 def get_redis_status() -> ServiceStatus:

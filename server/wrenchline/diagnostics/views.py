@@ -10,7 +10,12 @@ from wrenchline.core.encoding import JsonParser
 from wrenchline.core.serializers import validate_input
 from wrenchline.core.throttling import RateLimit
 from wrenchline.core.views import AnonymousView
-from wrenchline.diagnostics.health import ServiceStatus, get_last_generation_time, get_redis_status
+from wrenchline.diagnostics.health import (
+    ServiceStatus,
+    check_database_connection,
+    get_last_generation_time,
+    get_redis_status,
+)
 from wrenchline.diagnostics.serializers import ErrorReportSerializer, HealthSerializer
 from wrenchline.diagnostics.services import store_report
 
@@ -36,8 +41,12 @@ class HealthView(AnonymousView):
         """Answers 200 while the database works, since every request works without Redis."""
         return _build_health_response(ServiceStatus.OK, get_last_generation_time())
 
+    def check_throttles(self, request: Request) -> None:
+        # The rate limit's query would wait for the pool's own, longer timeout.
+        check_database_connection()
+        super().check_throttles(request)
+
     def handle_exception(self, exc: Exception) -> Response:
-        # The rate limit queries the database before `get` runs.
         if isinstance(exc, OperationalError):
             return _build_health_response(ServiceStatus.UNAVAILABLE, last_generation_at=None)
         return super().handle_exception(exc)

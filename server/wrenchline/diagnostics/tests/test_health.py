@@ -1,6 +1,9 @@
+from unittest.mock import patch
+
 import pytest
 import time_machine
 from django.db import connection
+from psycopg_pool import PoolTimeout
 
 from wrenchline.generation.tasks import generate_all_orders
 
@@ -44,3 +47,11 @@ def test_lost_database_connection_is_reported_with_503(client, request):
 
     assert response.status_code == 503
     assert response.json() == {"database": "unavailable", "redis": "ok", "lastGenerationAt": None}
+
+
+def test_database_is_unavailable_after_a_wait_of_two_seconds(client):
+    with patch.object(connection.pool, "getconn", side_effect=PoolTimeout) as get_connection:
+        response = client.get("/health")
+
+    assert response.status_code == 503
+    get_connection.assert_called_once_with(timeout=2)
