@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import { buildApiError } from '../../support/fakeServer';
 import { pressButton, pressControl } from '../../support/renderApp';
@@ -134,6 +135,19 @@ describe('mapping', () => {
     await pressButton(/4 Mar 2027/);
 
     expect(getLastBody(handlePreview).dateOrder).toBe('month_first');
+  });
+
+  it("closes only the date question on Android's back button", async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    const { handlePreview } = await renderMappingStep({ upload: { kind: 'plans' } });
+    handlePreview.mockReturnValueOnce({ dateQuestion: DATE_QUESTION, result: null });
+    await pressButton('Preview');
+    const [, handleBack] = addListener.mock.lastCall;
+
+    act(() => void handleBack());
+
+    expect(screen.queryByText('Which date is 03/04/2027?')).toBeNull();
+    expect(screen.queryByText('Discard changes?')).toBeNull();
   });
 
   it('discards the date order after a return to the mapping', async () => {

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { Banner, Button, Row, Typography } from '../../../shared/components';
 import { useBackHandler } from '../../../shared/hooks/useBackHandler';
 import { t } from '../../../shared/i18n';
+import { useAppNavigation } from '../../../shared/navigation/routes';
 import type { ImportViewModel } from '../viewmodels/useImportViewModel';
 
 interface Props {
@@ -25,7 +26,9 @@ export function StepControls({
   const { failure, sheet } = viewModel;
   const isLoading = viewModel.loadPreview.isPending;
   const isFocused = useIsFocused();
-  useBackHandler(onBack, isFocused && !isLoading);
+  const navigation = useAppNavigation();
+  // Enabling it again after loading would give it precedence over a sheet that has opened.
+  useBackHandler(isLoading ? navigation.goBack : onBack, isFocused);
   const statusText = isLoading
     ? t('imports.preview.checking', { count: sheet.rowCount })
     : disabledReason;
