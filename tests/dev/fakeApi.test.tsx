@@ -41,6 +41,16 @@ it('shows the send as failed when SMTP fails', async () => {
   expect(screen.getByText('The mail server could not be reached.')).toBeOnTheScreen();
 });
 
+it('keeps a marked step on the phone', async () => {
+  await signInToFakeApi();
+  await pressControl('menuitem', /My Work/);
+  await pressButton(/Weekly compressor check/);
+
+  await pressControl('checkbox', 'Check oil level');
+
+  expect(screen.getByRole('checkbox', { name: 'Check oil level' })).toBeChecked();
+});
+
 it('names a request that it does not cover', async () => {
   await signInToFakeApi();
   await pressControl('menuitem', 'Import');
