@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Card, Column, Row, Typography } from '../../../shared/components';
 import { t } from '../../../shared/i18n';
@@ -23,13 +22,7 @@ function CountTile({ outcome, count }: CountTileProps): ReactElement {
   const countText = t('imports.number', { value: count });
   const label = t(`imports.outcomes.${outcome}`);
   return (
-    <Column
-      style={styles.tile}
-      align="center"
-      accessible
-      role="group"
-      aria-label={`${countText} ${label}`}
-    >
+    <Column fill align="center" accessible role="group" aria-label={`${countText} ${label}`}>
       <Typography variant="counter" color={count > 0 ? OUTCOME_TONES[outcome] : 'textSecondary'}>
         {countText}
       </Typography>
@@ -48,22 +41,14 @@ interface Props {
 export function RowCounts({ result, isCommitted = false }: Props): ReactElement {
   return (
     <Card>
-      <Row wrap>
-        <Row style={styles.pair}>
-          <CountTile outcome="new" count={result.newCount} />
-          <CountTile outcome="changed" count={result.changedCount} />
-        </Row>
-        <Row style={styles.pair}>
-          <CountTile outcome="unchanged" count={result.unchangedCount} />
-          <CountTile outcome={isCommitted ? 'skipped' : 'invalid'} count={result.invalidCount} />
-        </Row>
+      <Row>
+        <CountTile outcome="new" count={result.newCount} />
+        <CountTile outcome="changed" count={result.changedCount} />
+      </Row>
+      <Row>
+        <CountTile outcome="unchanged" count={result.unchangedCount} />
+        <CountTile outcome={isCommitted ? 'skipped' : 'invalid'} count={result.invalidCount} />
       </Row>
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  // Counts wrap in pairs, so that large text gives two even lines.
-  pair: { flexGrow: 1, minWidth: 140 },
-  tile: { flexGrow: 1 },
-});

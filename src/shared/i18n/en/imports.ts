@@ -68,7 +68,7 @@ export const imports = {
     checking_other: 'Checking {{count, number}} rows…',
     upToDate: 'Everything in this file is already up to date.',
     noValidChanges: 'No valid row changes anything. Check the columns, or correct the file.',
-    hasInvalidRows: 'Correct the invalid rows in your file, or choose to skip them.',
+    hasInvalidRows: 'Correct the invalid rows in your file, or skip them.',
     decisions: 'Before you import',
     createParents_one: 'Create 1 missing parent',
     createParents_other: 'Create {{count, number}} missing parents',
