@@ -12,7 +12,7 @@ test('object tabs', async ({ phone, demoPlant }) => {
   await expect(phone.getControl('progressbar', 'Loading')).toBeHidden();
   await captureScreen(phone, 'object');
 
-  for (const tab of ['Plans', 'Children', 'Trends']) {
+  for (const tab of ['Plans', 'Children', 'Trends', 'Files']) {
     await phone.getControl('tab', new RegExp(`^${tab}`)).click();
     await expect(phone.getControl('progressbar', 'Loading')).toBeHidden();
     await captureScreen(phone, `object-${tab.toLowerCase()}`);

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import {
+  buildAttachment,
   buildEvent,
   buildObject,
   buildOrder,
@@ -47,6 +48,14 @@ describe('the header', () => {
     await renderObjectDetail(MACHINE, { records: { orders, plans } });
 
     expect(screen.getByText('5 Feb · overdue')).toBeOnTheScreen();
+  });
+
+  it('takes no due date from the plans of a retired object', async () => {
+    const plans = [buildPlan({ objectId, nextDue: '2027-04-01' })];
+
+    await renderObjectDetail({ ...MACHINE, status: 'retired' }, { records: { plans } });
+
+    expect(screen.queryByText('1 Apr')).toBeNull();
   });
 
   it('shows the calibration state', async () => {
@@ -175,6 +184,15 @@ it('opens a child', async () => {
   await pressButton(/Drive motor/);
 
   expect(screen.getByRole('heading', { name: 'Drive motor' })).toBeOnTheScreen();
+});
+
+it("lists the object's documents", async () => {
+  const manual = buildAttachment({ parentId: objectId, kind: 'document', fileName: 'Manual.pdf' });
+  await renderObjectDetail(MACHINE, { records: { attachments: [manual] } });
+
+  await pressControl('tab', 'Files 1');
+
+  expect(screen.getByText('Manual.pdf')).toBeOnTheScreen();
 });
 
 describe('Trends', () => {

@@ -14,11 +14,11 @@ import { sumMinutes } from '../../../shared/domain/resources';
 import { t } from '../../../shared/i18n';
 import { formatCode, formatMinutes } from '../../../shared/i18n/formatRecords';
 import { useAppSelector, useRecord } from '../../../shared/store/hooks';
+import { selectAttachmentsOfParent } from '../../../shared/store/selectors/attachments';
 import { selectResourcesOfParent } from '../../../shared/store/selectors/resources';
 import { selectToday } from '../../../shared/store/selectors/session';
 import { spacing } from '../../../shared/theme';
 import type { HistoryEntry } from '../domain/history';
-import { selectAttachmentCount } from '../viewmodels/objectSelectors';
 
 function OrderPills({ order }: { order: WorkOrder }): ReactElement {
   const today = useAppSelector(selectToday);
@@ -64,7 +64,7 @@ export function EntryPills({ entry }: { entry: HistoryEntry }): ReactElement {
     state => serverDetails?.resources ?? selectResourcesOfParent(state, id),
   );
   const photoCount = useAppSelector(
-    state => serverDetails?.attachmentCount ?? selectAttachmentCount(state, id),
+    state => serverDetails?.attachmentCount ?? selectAttachmentsOfParent(state, id).length,
   );
   const totalMinutes = sumMinutes(resources);
   const partCount = resources.filter(resource => resource.kind === 'part').length;

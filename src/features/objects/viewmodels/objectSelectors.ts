@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import type { MaintenanceObject } from '../../../shared/api/types';
-import { groupBy, sortBy } from '../../../shared/domain/collections';
+import { sortBy } from '../../../shared/domain/collections';
 import { getAncestors, getObjectNameKey } from '../../../shared/domain/objects';
 import { isUnfinished } from '../../../shared/domain/orders';
 import { formatPath } from '../../../shared/i18n/formatRecords';
@@ -78,11 +78,3 @@ export function selectLastEventAt(state: RootState, object: MaintenanceObject): 
     .concat(object.lastEventAt ?? []);
   return sortBy(instants, Date.parse).at(-1);
 }
-
-const selectAttachmentsByParent = createSelector(
-  [(state: RootState) => state.replica.tables.attachments],
-  attachments => groupBy(attachments.values(), attachment => attachment.parentId),
-);
-
-export const selectAttachmentCount = (state: RootState, parentId: string): number =>
-  selectAttachmentsByParent(state).get(parentId)?.length ?? 0;

@@ -61,6 +61,7 @@ export function useObjectDetailViewModel(objectId: string): ObjectDetailViewMode
       case 'trends':
         return trends.map(trend => ({ kind: 'trend', id: trend.id, trend }));
       case 'files':
+        // The list's footer renders them.
         return [];
     }
   }, [tab, storedEntries, serverEntries, windowStart, plans, children, trends]);
