@@ -13,6 +13,7 @@ import { createStyles, radius, spacing } from '../../theme';
 import { Typography } from '../base/Typography';
 import { IconButton } from '../controls/IconButton';
 import { Column, Row } from '../layout/Flex';
+import { useSheetContainer } from './useSheetContainer';
 
 const FULL_HEIGHT = ['92%'];
 const ANIMATION = { duration: 220 };
@@ -76,6 +77,7 @@ export function SheetFrame({
   const styles = useStyles();
   const topInset = useSafeAreaInsets().top + spacing.md;
   const modalRef = useRef<BottomSheetModal>(null);
+  const Container = useSheetContainer();
   useBackHandler(onClose);
 
   useEffect(() => {
@@ -105,6 +107,7 @@ export function SheetFrame({
       enableDynamicSizing={!isFullHeight}
       enablePanDownToClose={!isLocked}
       backdropComponent={isLocked ? LockedBackdrop : Backdrop}
+      containerComponent={Container}
       backgroundComponent={Background}
       handleComponent={Handle}
       onDismiss={handleDismiss}
