@@ -68,7 +68,9 @@ def compute_next_due(plan: MaintenancePlan, changes: dict[str, Any], today: date
     last_excluded_day = max(yesterday, plan.last_generated or yesterday)
     is_reactivated = changes.get("active", False) and not plan.active
     if recurrence != stored_recurrence:
-        if plan.last_generated is None and not is_reactivated:
+        # Duplication and reactivation move `next_due` past the start date without an order.
+        is_start_skipped = recurrence.anchor == plan.start_date < plan.next_due
+        if plan.last_generated is None and not is_reactivated and not is_start_skipped:
             return recurrence.anchor
         return recurrence.find_occurrence_after(last_excluded_day)
     if is_reactivated:

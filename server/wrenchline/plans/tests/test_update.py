@@ -62,6 +62,22 @@ def test_new_recurrence_of_a_plan_without_orders_begins_at_the_start_date(edit_p
     assert edit_plan({}, {"startDate": "2027-02-10"})["nextDue"] == "2027-02-10"
 
 
+def test_new_interval_keeps_a_first_due_date_in_the_past(edit_plan):
+    assert edit_plan({}, {"intervalValue": 2})["nextDue"] == "2027-03-01"
+
+
+def test_new_interval_does_not_return_to_a_skipped_start_date(edit_plan):
+    stored_values = {"start_date": "2025-01-31", "next_due": "2027-03-31"}
+
+    assert edit_plan(stored_values, {"intervalValue": 3})["nextDue"] == "2027-04-30"
+
+
+def test_new_start_date_replaces_a_skipped_one(edit_plan):
+    stored_values = {"start_date": "2025-01-31", "next_due": "2027-03-31"}
+
+    assert edit_plan(stored_values, {"startDate": "2027-03-20"})["nextDue"] == "2027-03-20"
+
+
 def test_reactivation_skips_the_inactive_period(edit_plan):
     assert edit_plan({**STARTED, "active": False}, {"active": True})["nextDue"] == "2027-03-29"
 
