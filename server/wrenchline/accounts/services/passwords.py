@@ -49,10 +49,10 @@ def change_password(user: User, *, current_password: str, new_password: str) -> 
 
 
 def request_reset(*, email: str) -> None:
+    """Mail a reset code to `email`, or a new invitation if its user has no password yet."""
     CODE_REQUEST_LIMIT.count_attempt(email)
-    # A reset code for an invited user would outlive the invitation.
-    if user := User.objects.filter(email=email, active=True, invitation_pending=False).first():
-        replace_code(user, CodePurpose.RESET)
+    if user := User.objects.filter(email=email, active=True).first():
+        replace_code(user, CodePurpose.INVITATION if user.invitation_pending else CodePurpose.RESET)
     # Also for an unknown address, so that the broker's latency does not reveal a known one.
     publish_task(send_pending_codes)
 

@@ -79,13 +79,15 @@ def test_repeated_invitation_keeps_the_code(admin_client):
     assert confirm_code(EMAIL, code).status_code == 200
 
 
-def test_reset_request_keeps_the_invitation_code(admin_client):
+def test_reset_request_sends_a_new_invitation(admin_client, mailoutbox):
     admin_client.post("/users/invite", INVITATION)
-    code = receive_code()
+    receive_code()
+    mailoutbox.clear()
 
     request_reset(EMAIL)
 
-    assert confirm_code(EMAIL, code).status_code == 200
+    assert confirm_code(EMAIL, receive_code()).status_code == 200
+    assert "Your invite code" in mailoutbox[0].body
 
 
 @pytest.mark.parametrize(

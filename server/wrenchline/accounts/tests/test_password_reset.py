@@ -55,9 +55,8 @@ def test_requests_for_known_and_unknown_addresses_are_answered_alike(email):
     assert statuses == [204, 204, 204, 204, 204, 429]
 
 
-@pytest.mark.parametrize("state", [{"active": False}, {"invitation_pending": True}])
-def test_user_who_cannot_sign_in_receives_no_code(mailoutbox, state):
-    request_reset(UserFactory(**state).email)
+def test_deactivated_user_receives_no_code(mailoutbox):
+    request_reset(UserFactory(active=False).email)
 
     send_pending_codes()
 
