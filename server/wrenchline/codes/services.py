@@ -1,6 +1,6 @@
 from typing import Any
 
-from django.db.models import ProtectedError, Value
+from django.db.models import Value
 from django.db.models.functions import Lower
 from rest_framework.exceptions import ValidationError
 
@@ -26,12 +26,11 @@ def update_code(write: WriteTransaction, *, record: Code, changes: dict[str, Any
 
 
 def delete_code(write: WriteTransaction, *, record: Code) -> None:
-    try:
-        write.delete_record(record)
-    except ProtectedError as error:
+    if record.is_referenced():
         raise RuleViolationError(
             "This code is in use, so it can only be deactivated.", "code_in_use"
-        ) from error
+        )
+    write.delete_record(record)
 
 
 def add_starter_codes(write: WriteTransaction) -> list[Code]:

@@ -56,6 +56,14 @@ class VersionedModel(models.Model):
         abstract = True
         indexes = [models.Index(fields=["organisation", "version", "id"], name="%(class)s_sync")]
 
+    def is_referenced(self) -> bool:
+        """Return whether a row prevents deletion. `ProtectedError` would load all such rows."""
+        return any(
+            relation.field.model._default_manager.filter(**{relation.field.name: self}).exists()
+            for relation in self._meta.get_fields(include_hidden=True)
+            if isinstance(relation, models.ManyToOneRel) and relation.on_delete is models.PROTECT
+        )
+
 
 RecordT = TypeVar("RecordT", bound=VersionedModel)
 

@@ -1,10 +1,7 @@
 """Takes a user out of the team, with their assignments, and brings them back."""
 
-from contextlib import suppress
 from typing import Any
 
-from django.db import transaction
-from django.db.models import ProtectedError
 from rest_framework.exceptions import ValidationError
 
 from wrenchline.accounts.models import User
@@ -37,7 +34,7 @@ def revoke_invitation(write: WriteTransaction, *, user: User) -> None:
     """Unassign and delete the invited `user`, who stays, deactivated, if history names them."""
     check_invitation_pending(user)
     deactivate_user(write, user=user, values={"reassign_to": None})
-    with suppress(ProtectedError), transaction.atomic():
+    if not user.is_referenced():
         write.delete_record(user)
 
 

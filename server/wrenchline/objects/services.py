@@ -1,7 +1,7 @@
 from typing import Any
 from uuid import UUID
 
-from django.db.models import ProtectedError, Value
+from django.db.models import Value
 from django.db.models.functions import Lower
 from rest_framework.exceptions import ValidationError
 
@@ -62,14 +62,13 @@ def delete_object(write: WriteTransaction, *, record: MaintenanceObject) -> None
         raise RuleViolationError(
             "This object contains other objects, so it can only be retired.", "object_has_children"
         )
-    dependents = [*record.plans.all(), *record.changes.all(), *record.attachments.all()]
-    try:
-        for dependent in [*dependents, record]:
-            write.delete_record(dependent)
-    except ProtectedError as error:
+    if record.orders.exists() or record.events.exists() or record.tool_uses.exists():
         raise RuleViolationError(
             "This object has history, so it can only be retired.", "object_has_history"
-        ) from error
+        )
+    for dependent in [*record.plans.all(), *record.changes.all(), *record.attachments.all()]:
+        write.delete_record(dependent)
+    write.delete_record(record)
 
 
 def log_change(
