@@ -6,7 +6,6 @@ handler500 = "wrenchline.core.errors.render_server_error"
 
 urlpatterns = [
     path("", include("wrenchline.accounts.urls")),
-    path("", include("wrenchline.objects.urls")),
     path("", include("wrenchline.codes.urls")),
     path("", include("wrenchline.presets.urls")),
     path("", include("wrenchline.plans.urls")),

@@ -1,4 +1,4 @@
-"""Actions on users and objects that also change orders and plans."""
+"""Actions on users and objects that also change orders, plans or selections."""
 
 from typing import Any
 
@@ -13,8 +13,9 @@ from wrenchline.accounts.serializers import UserSerializer
 from wrenchline.core.idempotency import find_replayed_record
 from wrenchline.core.roles import ADMIN_ROLES, PLANNING_ROLES
 from wrenchline.core.serializers import validate_input
+from wrenchline.core.transactions import WriteTransaction
 from wrenchline.core.views import RecordViewSet, begin_request_write
-from wrenchline.lifecycle import duplication, retirement, users
+from wrenchline.lifecycle import deletion, duplication, retirement, users
 from wrenchline.lifecycle.serializers import (
     DeactivationSerializer,
     DuplicationSerializer,
@@ -22,6 +23,7 @@ from wrenchline.lifecycle.serializers import (
 )
 from wrenchline.objects.models import MaintenanceObject
 from wrenchline.objects.serializers import MaintenanceObjectSerializer
+from wrenchline.objects.views import ObjectViewSet
 
 
 class UserLifecycleViewSet(RecordViewSet[User]):
@@ -61,10 +63,16 @@ class UserLifecycleViewSet(RecordViewSet[User]):
         return Response(status=status.HTTP_204_NO_CONTENT)
 
 
-class ObjectLifecycleViewSet(RecordViewSet[MaintenanceObject]):
-    queryset = MaintenanceObject.objects.all()
-    serializer_class = MaintenanceObjectSerializer
-    allowed_roles = {"retire_object": PLANNING_ROLES, "duplicate_object": PLANNING_ROLES}
+class ObjectLifecycleViewSet(ObjectViewSet):
+    allowed_roles = {
+        **ObjectViewSet.allowed_roles,
+        "destroy": PLANNING_ROLES,
+        "retire_object": PLANNING_ROLES,
+        "duplicate_object": PLANNING_ROLES,
+    }
+
+    def delete_record(self, write: WriteTransaction, record: MaintenanceObject) -> None:
+        deletion.delete_object(write, record=record)
 
     @extend_schema(request=RetirementSerializer)
     @action(detail=True, methods=["post"], url_path="retire")

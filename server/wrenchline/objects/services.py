@@ -5,7 +5,6 @@ from django.db.models import Value
 from django.db.models.functions import Lower
 from rest_framework.exceptions import ValidationError
 
-from wrenchline.core.errors import RuleViolationError
 from wrenchline.core.limits import MAX_TREE_DEPTH
 from wrenchline.core.transactions import WriteTransaction
 from wrenchline.objects.models import (
@@ -54,21 +53,6 @@ def update_object(
             new_value=ObjectStatus(changes["status"]).label,
         )
     write.update_record(record, **changes, updated_at=write.now)
-
-
-def delete_object(write: WriteTransaction, *, record: MaintenanceObject) -> None:
-    """Delete `record`, its plans, changes and attachments, unless it has children or history."""
-    if record.children.exists():
-        raise RuleViolationError(
-            "This object contains other objects, so it can only be retired.", "object_has_children"
-        )
-    if record.orders.exists() or record.events.exists() or record.tool_uses.exists():
-        raise RuleViolationError(
-            "This object has history, so it can only be retired.", "object_has_history"
-        )
-    for dependent in [*record.plans.all(), *record.changes.all(), *record.attachments.all()]:
-        write.delete_record(dependent)
-    write.delete_record(record)
 
 
 def log_change(

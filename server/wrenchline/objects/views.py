@@ -19,6 +19,7 @@ class ObjectFilterSet(ApiFilterSet):
 
 
 class ObjectViewSet(RecordViewSet[MaintenanceObject]):
+    # Routed through its subclass `ObjectLifecycleViewSet`, which adds DELETE to the same path.
     queryset = MaintenanceObject.objects.order_by(Lower("code"))
     serializer_class = MaintenanceObjectSerializer
     filterset_class = ObjectFilterSet
@@ -27,7 +28,6 @@ class ObjectViewSet(RecordViewSet[MaintenanceObject]):
         "retrieve": ALL_ROLES,
         "create": PLANNING_ROLES,
         "partial_update": PLANNING_ROLES,
-        "destroy": PLANNING_ROLES,
     }
 
     def create_record(self, write: WriteTransaction, values: dict[str, Any]) -> MaintenanceObject:
@@ -37,6 +37,3 @@ class ObjectViewSet(RecordViewSet[MaintenanceObject]):
         self, write: WriteTransaction, record: MaintenanceObject, changes: dict[str, Any]
     ) -> None:
         services.update_object(write, record=record, changes=changes)
-
-    def delete_record(self, write: WriteTransaction, record: MaintenanceObject) -> None:
-        services.delete_object(write, record=record)

@@ -8,5 +8,4 @@ ACCESS_CASES = [
     AccessCase("POST", "/objects", ADMIN_AND_PLANNER, ObjectFactory, REFERENCES),
     AccessCase("GET", "/objects/{id}", EVERY_ROLE, ObjectFactory),
     AccessCase("PATCH", "/objects/{id}", ADMIN_AND_PLANNER, ObjectFactory, REFERENCES),
-    AccessCase("DELETE", "/objects/{id}", ADMIN_AND_PLANNER, ObjectFactory),
 ]

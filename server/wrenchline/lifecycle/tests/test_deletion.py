@@ -2,9 +2,17 @@ from functools import partial
 
 import pytest
 
-from tests.factories import EventFactory, ObjectFactory, OrderFactory, PlanFactory, ResourceFactory
+from tests.factories import (
+    EventFactory,
+    ObjectFactory,
+    OrderFactory,
+    PlanFactory,
+    ResourceFactory,
+    SelectionFactory,
+)
 from wrenchline.core.models import Tombstone
 from wrenchline.objects.models import MaintenanceObject
+from wrenchline.sync.tests.devices import Device
 
 
 @pytest.fixture
@@ -63,3 +71,29 @@ def test_refused_deletion_keeps_the_plans(organisation, machine, planner_client)
     planner_client.delete(f"/objects/{machine.id}")
 
     assert (machine.plans.count(), Tombstone.objects.count()) == (1, 0)
+
+
+def create_selection(user, location):
+    selection_filter = {**SelectionFactory.filter, "locationId": str(location.id)}
+    return SelectionFactory(organisation=user.organisation, user=user, filter=selection_filter)
+
+
+def test_selection_on_a_phone_loses_the_deleted_location(machine, technician, planner_client):
+    create_selection(technician, machine)
+    device = Device(technician)
+    device.pull_pages()
+
+    planner_client.delete(f"/objects/{machine.id}")
+
+    [selection] = device.pull_page()["records"]["selections"]
+    assert (selection["filter"]["locationId"], selection["filter"]["types"]) == (None, ["tool"])
+
+
+def test_selection_keeps_another_location(organisation, machine, technician, planner_client):
+    hall = ObjectFactory(organisation=organisation)
+    selection = create_selection(technician, hall)
+
+    planner_client.delete(f"/objects/{machine.id}")
+
+    selection.refresh_from_db()
+    assert selection.filter["locationId"] == str(hall.id)
