@@ -5,8 +5,8 @@ from django.db.models import QuerySet, TextChoices
 from wrenchline.core.transactions import WriteTransaction
 from wrenchline.objects.models import ChangeKind, MaintenanceObject, ObjectChange, ObjectStatus
 from wrenchline.objects.tree import select_subtree_ids
-from wrenchline.orders.models import UNFINISHED_STATUSES, WorkOrder
-from wrenchline.orders.transitions import FieldEntry, cancel_order
+from wrenchline.orders.models import WorkOrder
+from wrenchline.orders.transitions import cancel_unfinished_orders
 
 
 class ChildAction(TextChoices):
@@ -31,7 +31,8 @@ def retire_object(
     if child_action == ChildAction.MOVE_UP:
         _move_children_up(write, record)
     if order_action == OrderAction.CANCEL:
-        _cancel_orders(write, targets, note=f"{record.name} was retired.")
+        orders = WorkOrder.objects.filter(object__in=targets)
+        cancel_unfinished_orders(write, orders, note=f"{record.name} was retired.")
     for old_status in set(ObjectStatus) - {ObjectStatus.RETIRED}:
         objects = targets.filter(status=old_status)
         _log_changes(
@@ -47,14 +48,6 @@ def _move_children_up(write: WriteTransaction, record: MaintenanceObject) -> Non
     write.update_records(
         children, parent=record.parent, nav_x=None, nav_y=None, updated_at=write.now
     )
-
-
-def _cancel_orders(
-    write: WriteTransaction, objects: QuerySet[MaintenanceObject], note: str
-) -> None:
-    entry = FieldEntry({"note": note}, recorded_at=write.now, is_queued=False)
-    for order in WorkOrder.objects.filter(object__in=objects, status__in=UNFINISHED_STATUSES):
-        cancel_order(write, order, entry)
 
 
 def _log_changes(

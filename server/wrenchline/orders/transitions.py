@@ -8,13 +8,14 @@ from dataclasses import dataclass
 from datetime import datetime
 from typing import Any
 
+from django.db.models import QuerySet
 from django.template.defaultfilters import pluralize
 from rest_framework.exceptions import ValidationError
 
 from wrenchline.core.errors import RuleViolationError
 from wrenchline.core.transactions import WriteTransaction
-from wrenchline.orders.conflicts import save_order_edit
-from wrenchline.orders.models import OrderStatus, StepOutcome, WorkOrder
+from wrenchline.orders.conflicts import save_bulk_edit, save_order_edit
+from wrenchline.orders.models import UNFINISHED_STATUSES, OrderStatus, StepOutcome, WorkOrder
 from wrenchline.orders.services import check_not_cancelled, check_not_done
 from wrenchline.orders.steps import apply_step_changes
 from wrenchline.plans.calibration import refresh_calibration
@@ -87,15 +88,28 @@ def cancel_order(write: WriteTransaction, order: WorkOrder, entry: FieldEntry) -
     if order.status == OrderStatus.CANCELLED:
         return
     save_order_edit(
-        write,
-        order,
-        status=OrderStatus.CANCELLED,
-        cancelled_at=entry.recorded_at,
-        cancelled_by_id=write.user_id,
-        cancel_note=entry.values["note"],
-        received_at=write.now,
-        to_print=False,
+        write, order, **_build_cancellation(write, entry.values["note"], entry.recorded_at)
     )
+
+
+def cancel_unfinished_orders(
+    write: WriteTransaction, orders: QuerySet[WorkOrder], *, note: str
+) -> None:
+    unfinished_orders = orders.filter(status__in=UNFINISHED_STATUSES)
+    save_bulk_edit(write, unfinished_orders, **_build_cancellation(write, note, write.now))
+
+
+def _build_cancellation(
+    write: WriteTransaction, note: str, cancelled_at: datetime
+) -> dict[str, Any]:
+    return {
+        "status": OrderStatus.CANCELLED,
+        "cancelled_at": cancelled_at,
+        "cancelled_by_id": write.user_id,
+        "cancel_note": note,
+        "received_at": write.now,
+        "to_print": False,
+    }
 
 
 def _check_accepts_entry(order: WorkOrder, entry: FieldEntry) -> None:

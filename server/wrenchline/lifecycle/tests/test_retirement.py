@@ -136,3 +136,14 @@ def test_unknown_choices_are_refused(retire_object):
     response = retire_object("Line", children="delete", orders=None)
 
     assert list(response.json()["fields"]) == ["children", "orders"]
+
+
+def test_query_count_is_independent_of_order_count(
+    organisation, objects_by_name, retire_object, django_assert_max_num_queries
+):
+    OrderFactory.create_batch(30, organisation=organisation, object=objects_by_name["Line"])
+
+    with django_assert_max_num_queries(15):
+        retire_object("Line", orders="cancel")
+
+    assert WorkOrder.objects.filter(status="cancelled").count() == 30
