@@ -95,6 +95,9 @@ def _compute_tool_state(write: WriteTransaction, resource: Resource) -> Calibrat
         return CalibrationState.NOT_REQUIRED
     # A device time in the future counts as the time of receipt.
     used_at = min(resource.recorded_at, resource.received_at)
+    if resource.event:
+        # An event can be recorded days after it occurred.
+        used_at = min(used_at, resource.event.occurred_at)
     return compute_calibration_state(write.organisation, resource.tool_object, used_at)
 
 

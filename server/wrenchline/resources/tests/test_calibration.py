@@ -1,7 +1,7 @@
 import pytest
 import time_machine
 
-from tests.factories import ObjectFactory
+from tests.factories import EventFactory, ObjectFactory
 from wrenchline.resources.tests.bodies import MEASUREMENT
 from wrenchline.resources.tests.factories import CalibrationOrderFactory, CalibrationPlanFactory
 
@@ -83,6 +83,18 @@ def test_entry_that_arrives_after_a_later_calibration_keeps_the_earlier_state(pl
     CalibrationOrderFactory(plan=plan, completed_at="2027-04-01T09:00Z")
 
     assert post_use("2027-03-20T09:00Z")["toolCalibrationState"] == "overdue"
+
+
+def test_use_in_a_backdated_event_takes_the_state_of_that_day(organisation, plan, post_resource):
+    CalibrationOrderFactory(plan=plan, completed_at="2026-03-10T09:00Z")
+    CalibrationOrderFactory(plan=plan, completed_at="2027-04-01T09:00Z")
+    event = EventFactory(organisation=organisation, occurred_at="2027-03-20T09:00Z")
+
+    resource = post_resource(
+        MEASUREMENT, parentType="event", parentId=event.id, toolObjectId=plan.object_id
+    )
+
+    assert resource["toolCalibrationState"] == "overdue"
 
 
 def test_device_time_in_the_future_counts_as_the_time_of_receipt(plan, post_use):
