@@ -96,16 +96,22 @@ def _generate_batch(write: WriteTransaction, plans: list[MaintenancePlan], today
 
 
 def _load_previous_readings(plans: list[MaintenancePlan]) -> dict[UUID, dict[str, Reading]]:
-    """Map each plan id to the latest reading of each of its measurement steps."""
-    measuring_plans = [plan for plan in plans if any(step["measurement"] for step in plan.steps)]
+    """Map each plan id to the latest reading of each step, unless the step's unit has changed."""
+    units_by_step = {
+        (plan.id, step["id"]): step["measurement"]["unit"]
+        for plan in plans
+        for step in plan.steps
+        if step["measurement"]
+    }
+    plan_ids = {plan_id for plan_id, _ in units_by_step}
     rows = (
-        Resource.objects.filter(work_order__plan__in=measuring_plans, step_id__isnull=False)
+        Resource.objects.filter(work_order__plan__in=plan_ids, step_id__isnull=False)
         .order_by("work_order__plan_id", "step_id", "-work_order__number", "-recorded_at")
         .distinct("work_order__plan_id", "step_id")
-        .values_list("work_order__plan_id", "step_id", "measured_value", "recorded_at")
+        .values_list("work_order__plan_id", "step_id", "unit", "measured_value", "recorded_at")
     )
     readings_by_plan: dict[UUID, dict[str, Reading]] = defaultdict(dict)
-    for plan_id, step_id, measured_value, recorded_at in rows:
-        if measured_value is not None:
+    for plan_id, step_id, unit, measured_value, recorded_at in rows:
+        if measured_value is not None and unit == units_by_step.get((plan_id, str(step_id))):
             readings_by_plan[plan_id][str(step_id)] = Reading(measured_value, recorded_at)
     return readings_by_plan

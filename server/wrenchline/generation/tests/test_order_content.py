@@ -124,13 +124,14 @@ def test_editing_the_plan_does_not_change_an_existing_order(organisation, planne
     assert planner_client.get(order_path).json() == expected_order
 
 
-def create_reading(plan, value, recorded_at):
+def create_reading(plan, value, recorded_at, unit="bar"):
     ResourceFactory(
         organisation=plan.organisation,
         work_order=OrderFactory(organisation=plan.organisation, plan=plan, status="done"),
         kind="measurement",
         step_id=PRESSURE_STEP["id"],
         measured_value=value,
+        unit=unit,
         recorded_at=recorded_at,
     )
 
@@ -149,6 +150,15 @@ def test_reading_of_another_plan_with_the_same_step_id_is_ignored(organisation):
     other_plan = PlanFactory(organisation=organisation, steps=[PRESSURE_STEP], active=False)
     create_reading(other_plan, "7.4", "2027-02-01T09:00Z")
     PlanFactory(organisation=organisation, steps=[PRESSURE_STEP])
+
+    [step] = generate_order(organisation).step_results
+
+    assert step["previousReading"] is None
+
+
+def test_reading_in_a_former_unit_is_not_carried(organisation):
+    plan = PlanFactory(organisation=organisation, steps=[PRESSURE_STEP])
+    create_reading(plan, "107", "2027-02-01T09:00Z", unit="psi")
 
     [step] = generate_order(organisation).step_results
 
