@@ -82,7 +82,7 @@ def build_sheet(
             continue
         row_numbers.append(row_number)
         encoded_rows.append(orjson.dumps(cells).decode())
-        _check_row_count(name, len(row_numbers))
+        check_row_count(name, len(row_numbers))
         if not is_delimited:
             column_count = max(column_count, len(cells))
     if not row_numbers:
@@ -105,7 +105,7 @@ def _number_filled_rows(rows: Iterable[Cells]) -> Iterator[tuple[int, Cells]]:
             yield row_number, cells
 
 
-def _check_row_count(sheet_name: str, row_count: int) -> None:
+def check_row_count(sheet_name: str, row_count: int) -> None:
     if row_count > MAX_ROW_COUNT:
         raise RuleViolationError(
             f"“{sheet_name}” has more than {MAX_ROW_COUNT:,} rows. Split it into smaller files.",

@@ -12,6 +12,8 @@ from openpyxl import load_workbook
 from wrenchline.core.errors import RuleViolationError
 from wrenchline.imports.limits import MAX_COLUMN_COUNT, MAX_UNPACKED_SIZE, MEGABYTE
 from wrenchline.imports.reading.headers import Cells
+from wrenchline.imports.reading.sheets import check_row_count
+from wrenchline.imports.reading.xlsx_row_counts import estimate_row_counts
 
 EXCEL_MAX_ROW_COUNT = 1_048_576
 EXCEL_SIGNIFICANT_DIGITS = 15
@@ -26,6 +28,10 @@ def read_worksheets(content: bytes) -> dict[str, Iterator[Cells]]:
     with _translate_parser_errors():
         unpacked_size = sum(entry.file_size for entry in ZipFile(BytesIO(content)).infolist())
     _check_unpacked_size(unpacked_size)
+    with _translate_parser_errors():
+        row_counts = estimate_row_counts(content)
+    for sheet_name, row_count in row_counts.items():
+        check_row_count(sheet_name, row_count)
     with _translate_parser_errors():
         workbook = load_workbook(BytesIO(content), read_only=True, data_only=True, keep_links=False)
     text_size = 0
