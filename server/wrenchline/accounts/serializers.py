@@ -5,13 +5,12 @@ from rest_framework import serializers
 
 from wrenchline.accounts.models import User
 from wrenchline.core.fields import DocumentField, IdField, TextField
-from wrenchline.core.limits import MAX_NAME_LENGTH
+from wrenchline.core.limits import MAX_EMAIL_LENGTH, MAX_NAME_LENGTH
 from wrenchline.core.models import Organisation
 from wrenchline.core.permissions import get_user
 from wrenchline.core.roles import Role
 from wrenchline.core.serializers import ApiSerializer, RecordSerializer
 
-MAX_EMAIL_LENGTH = 254
 MAX_PASSWORD_LENGTH = 256
 MAX_TYPED_CODE_LENGTH = 64
 MAX_MENU_ENTRY_COUNT = 50

@@ -10,6 +10,7 @@ from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 from rest_framework.fields import empty
 
+from wrenchline.core.errors import RecordNotFoundError
 from wrenchline.core.limits import DECIMAL_DIGITS, DECIMAL_PLACES, MAX_DATE, MIN_DATE
 from wrenchline.core.permissions import get_organisation
 
@@ -25,7 +26,7 @@ class IdField(serializers.UUIDField):
 class OrganisationRelatedField(serializers.PrimaryKeyRelatedField[Any]):
     """Resolves an id inside the caller's organisation."""
 
-    default_error_messages = {"does_not_exist": "This record does not exist or was deleted."}
+    default_error_messages = {"does_not_exist": RecordNotFoundError.default_detail}
 
     def __init__(self, **kwargs: Any) -> None:
         super().__init__(pk_field=IdField(), **kwargs)

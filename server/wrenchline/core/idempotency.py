@@ -6,6 +6,8 @@ from rest_framework.exceptions import ValidationError
 
 from wrenchline.core.models import RecordT, Tombstone
 
+UNUSABLE_ID_MESSAGE = "This id cannot be used."
+
 
 def find_replayed_record(queryset: QuerySet[RecordT], body: object) -> RecordT | None:
     """Return the row of `queryset` that an earlier create stored under the `id` in `body`.
@@ -21,7 +23,7 @@ def find_replayed_record(queryset: QuerySet[RecordT], body: object) -> RecordT |
         return None
     record = queryset.filter(id=record_id).first()
     if record is None:
-        raise ValidationError({"id": "This id cannot be used."})
+        raise ValidationError({"id": UNUSABLE_ID_MESSAGE})
     return record
 
 

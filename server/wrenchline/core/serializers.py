@@ -1,5 +1,6 @@
 """Base serializers. Fields are declared in snake_case and travel in camelCase."""
 
+from datetime import date
 from typing import Any, TypeVar
 
 from django.db import models
@@ -58,6 +59,11 @@ def validate_input(
     serializer = serializer_class(data=data, context={"request": request})
     serializer.is_valid(raise_exception=True)
     return dict(serializer.validated_data)
+
+
+def check_date_order(start_date: date | None, end_date: date | None, end_field_name: str) -> None:
+    if start_date and end_date and end_date < start_date:
+        raise serializers.ValidationError({end_field_name: "The end must not be before the start."})
 
 
 def _rename_fields(fields: Fields) -> Fields:

@@ -25,6 +25,11 @@ class WriteTransaction:
     version: int
     now: datetime
 
+    @property
+    def editor_id(self) -> UUID | None:
+        """A client that sends no device id counts as one device per user."""
+        return self.device_id or self.user_id
+
     def insert_record(self, record: VersionedModel) -> None:
         record.organisation = self.organisation
         record.version = self.version

@@ -4,6 +4,7 @@ from django.db.models import Max
 from rest_framework.exceptions import ValidationError
 
 from wrenchline.core.errors import RuleViolationError
+from wrenchline.core.idempotency import UNUSABLE_ID_MESSAGE
 from wrenchline.core.transactions import WriteTransaction
 from wrenchline.events.models import Event
 from wrenchline.objects.models import MaintenanceObject
@@ -39,7 +40,7 @@ def _create_follow_up_order(
     write: WriteTransaction, event: Event, values: dict[str, Any]
 ) -> WorkOrder:
     if WorkOrder.objects.filter(id=values["id"]).exists():
-        raise ValidationError({"followUp": {"id": "This id cannot be used."}})
+        raise ValidationError({"followUp": {"id": UNUSABLE_ID_MESSAGE}})
     return create_order(
         write, values={**values, "object": event.object, "description": event.description}
     )

@@ -6,6 +6,7 @@ from uuid import UUID
 
 from django.db.models import QuerySet
 
+from wrenchline.documents.templatetags.formats import format_decimal
 from wrenchline.documents.workbooks import CellType, WorkbookColumn, write_workbook
 from wrenchline.events.models import Event
 from wrenchline.orders.models import WorkOrder
@@ -44,7 +45,7 @@ def _build_row(uses: list[Resource]) -> list[Any]:
     last_use = uses[0]
     parent = last_use.get_parent()
     readings = [
-        f"{use.measurement_name}: {use.measured_value.normalize():f} {use.unit}".rstrip()
+        f"{use.measurement_name}: {format_decimal(use.measured_value)} {use.unit}".rstrip()
         for use in reversed(uses)
         if use.measured_value is not None
     ]

@@ -3,7 +3,7 @@ from typing import Any
 from rest_framework import serializers
 
 from wrenchline.core.fields import BoundedDateField
-from wrenchline.core.serializers import Fields
+from wrenchline.core.serializers import Fields, check_date_order
 
 
 class LogbookQuerySerializer(serializers.Serializer[Any]):
@@ -16,7 +16,5 @@ class LogbookQuerySerializer(serializers.Serializer[Any]):
         }
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
-        start_date, end_date = attrs.get("start_date"), attrs.get("end_date")
-        if start_date and end_date and end_date < start_date:
-            raise serializers.ValidationError({"to": "The end must not be before the start."})
+        check_date_order(attrs.get("start_date"), attrs.get("end_date"), "to")
         return attrs

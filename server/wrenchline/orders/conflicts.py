@@ -11,13 +11,13 @@ from wrenchline.orders.models import WorkOrder
 
 def save_order_edit(write: WriteTransaction, order: WorkOrder, **changes: Any) -> None:
     """Store `changes` that a person made. Changes by the system use `write.update_record`."""
-    edit_versions = {**order.edit_versions, _get_editor_key(write): write.version}
+    edit_versions = {**order.edit_versions, str(write.editor_id): write.version}
     write.update_record(order, **changes, edit_versions=edit_versions)
 
 
 def save_bulk_edit(write: WriteTransaction, orders: QuerySet[WorkOrder], **changes: Any) -> None:
     """Do what `save_order_edit` does for each of `orders`, in one statement."""
-    new_entry = Value({_get_editor_key(write): write.version}, JSONField())
+    new_entry = Value({str(write.editor_id): write.version}, JSONField())
     edit_versions = Func("edit_versions", new_entry, function="jsonb_concat")
     write.update_records(orders, **changes, edit_versions=edit_versions)
 
@@ -27,11 +27,6 @@ def has_conflict(write: WriteTransaction, order_id: UUID, base_version: int) -> 
     orders = WorkOrder.objects.filter(organisation=write.organisation, id=order_id)
     edit_versions = orders.values_list("edit_versions", flat=True).first() or {}
     return any(
-        editor_key != _get_editor_key(write) and version > base_version
-        for editor_key, version in edit_versions.items()
+        editor_id != str(write.editor_id) and version > base_version
+        for editor_id, version in edit_versions.items()
     )
-
-
-def _get_editor_key(write: WriteTransaction) -> str:
-    """A client that sends no device id counts as one device per user."""
-    return str(write.device_id or write.user_id)

@@ -13,16 +13,14 @@ from wrenchline.core.fields import (
     OrganisationRelatedField,
     TextField,
 )
-from wrenchline.core.limits import MAX_STEP_COUNT, MAX_UNIT_LENGTH
-from wrenchline.core.serializers import ApiSerializer, Fields, RecordSerializer
+from wrenchline.core.limits import MAX_STEP_COUNT, MAX_STEP_TEXT_LENGTH, MAX_UNIT_LENGTH
+from wrenchline.core.serializers import ApiSerializer, Fields, RecordSerializer, check_date_order
 from wrenchline.plans.models import (
     MAX_INTERVAL_VALUE,
     IntervalUnit,
     MaintenancePlan,
     ScheduleBasis,
 )
-
-MAX_STEP_TEXT_LENGTH = 500
 
 
 def check_limit_order(lower_limit: Decimal | None, upper_limit: Decimal | None) -> None:
@@ -127,8 +125,7 @@ class ForecastQuerySerializer(ApiSerializer):
         }
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
-        if attrs["last_day"] < attrs["first_day"]:
-            raise serializers.ValidationError({"to": "The end must not be before the start."})
+        check_date_order(attrs["first_day"], attrs["last_day"], "to")
         return attrs
 
 

@@ -29,15 +29,7 @@ def update_plan(write: WriteTransaction, *, plan: MaintenancePlan, changes: dict
         raise ValidationError({"objectId": "A plan cannot be moved to another object."})
     edited_plan = _build_edited_plan(plan, changes, write.organisation.get_today())
     _check_plan(write, edited_plan)
-    if describe_schedule(edited_plan) != describe_schedule(plan):
-        log_change(
-            write,
-            object_id=plan.object_id,
-            kind=ChangeKind.PLAN_SCHEDULE,
-            plan_title=edited_plan.title,
-            old_value=describe_schedule(plan),
-            new_value=describe_schedule(edited_plan),
-        )
+    log_schedule_change(write, plan, edited_plan)
     write.update_record(plan, **changes, next_due=edited_plan.next_due)
     if "is_calibration" in changes:
         unfinished_orders = plan.orders.filter(received_at=None)
@@ -52,6 +44,21 @@ def delete_plan(write: WriteTransaction, *, plan: MaintenancePlan) -> None:
         )
     write.delete_record(plan)
     refresh_calibration(write, plan.object)
+
+
+def log_schedule_change(
+    write: WriteTransaction, stored_plan: MaintenancePlan, edited_plan: MaintenancePlan
+) -> None:
+    old_schedule, new_schedule = describe_schedule(stored_plan), describe_schedule(edited_plan)
+    if new_schedule != old_schedule:
+        log_change(
+            write,
+            object_id=edited_plan.object_id,
+            kind=ChangeKind.PLAN_SCHEDULE,
+            plan_title=edited_plan.title,
+            old_value=old_schedule,
+            new_value=new_schedule,
+        )
 
 
 def preview_due_dates(

@@ -1,18 +1,18 @@
 from django.core.validators import EmailValidator
 from rest_framework import serializers
 
+from wrenchline.core.limits import MAX_EMAIL_LENGTH
 from wrenchline.core.serializers import RecordSerializer
 from wrenchline.presets.models import PrinterPreset, RecipientGroup
 
 MAX_ADDRESS_COUNT = 50
-MAX_ADDRESS_LENGTH = 254
 
 
 class RecipientGroupSerializer(RecordSerializer[RecipientGroup]):
     org_id = serializers.UUIDField(source="organisation_id", read_only=True)
     emails = serializers.ListField(
         child=serializers.CharField(
-            max_length=MAX_ADDRESS_LENGTH,
+            max_length=MAX_EMAIL_LENGTH,
             validators=[EmailValidator("“%(value)s” is not a valid e-mail address.")],
         ),
         min_length=1,

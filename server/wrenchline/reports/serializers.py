@@ -10,7 +10,7 @@ from rest_framework import serializers
 from wrenchline.core.fields import BoundedDateField, DocumentField, TextField
 from wrenchline.core.limits import MAX_NAME_LENGTH
 from wrenchline.core.permissions import get_organisation
-from wrenchline.core.serializers import ApiSerializer, RecordSerializer
+from wrenchline.core.serializers import ApiSerializer, RecordSerializer, check_date_order
 from wrenchline.reports.definitions import resolve_definition
 from wrenchline.reports.models import (
     MAX_KEY_LENGTH,
@@ -79,8 +79,7 @@ class ReportDateRangeSerializer(StrictSerializer, ApiSerializer):
         start_date, end_date = attrs.get("start_date"), attrs.get("end_date")
         if attrs.get("relative") and (start_date or end_date):
             raise serializers.ValidationError("Choose either a relative range or fixed dates.")
-        if start_date and end_date and start_date > end_date:
-            raise serializers.ValidationError({"endDate": "The end cannot be before the start."})
+        check_date_order(start_date, end_date, "endDate")
         return attrs
 
 

@@ -6,7 +6,13 @@ from django.db.models.functions import Coalesce
 from django.utils import timezone
 
 from wrenchline.accounts.models import User
-from wrenchline.core.limits import DECIMAL_DIGITS, DECIMAL_PLACES, MAX_NAME_LENGTH, MAX_UNIT_LENGTH
+from wrenchline.core.limits import (
+    DECIMAL_DIGITS,
+    DECIMAL_PLACES,
+    MAX_NAME_LENGTH,
+    MAX_STEP_TEXT_LENGTH,
+    MAX_UNIT_LENGTH,
+)
 from wrenchline.core.models import VersionedModel
 from wrenchline.events.models import Event
 from wrenchline.objects.models import MaintenanceObject
@@ -14,7 +20,7 @@ from wrenchline.orders.models import WorkOrder
 
 MAX_MINUTES = 1440
 # A reading on the checklist is named by its step's text.
-MAX_MEASUREMENT_NAME_LENGTH = 500
+MAX_MEASUREMENT_NAME_LENGTH = MAX_STEP_TEXT_LENGTH
 
 
 class ResourceParentType(models.TextChoices):

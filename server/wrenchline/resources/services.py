@@ -10,7 +10,6 @@ from wrenchline.orders.services import check_not_done
 from wrenchline.orders.steps import StepResult
 from wrenchline.plans.calibration import refresh_calibration
 from wrenchline.resources.calibration import compute_calibration_state
-from wrenchline.resources.conflicts import get_editor_id
 from wrenchline.resources.models import CalibrationState, Resource, ResourceKind
 from wrenchline.resources.parents import check_parent_is_editable, replace_parent_with_foreign_key
 from wrenchline.resources.validation import check_resource, find_measurement_step, is_out_of_limit
@@ -25,7 +24,7 @@ def create_resource(
     values = {"recorded_at": write.now, **values, "created_by_id": write.user_id}
     resource = Resource(
         **replace_parent_with_foreign_key(values),
-        last_editor_id=get_editor_id(write),
+        last_editor_id=write.editor_id,
         received_at=write.now,
     )
     if order := resource.work_order:
@@ -64,7 +63,7 @@ def update_resource(
         or edited_resource.recorded_at != resource.recorded_at
     ):
         changes["tool_calibration_state"] = _compute_tool_state(write, edited_resource)
-    write.update_record(resource, **changes, last_editor_id=get_editor_id(write))
+    write.update_record(resource, **changes, last_editor_id=write.editor_id)
     _refresh_order(write, resource.work_order)
 
 

@@ -5,6 +5,7 @@ from rest_framework.exceptions import ValidationError
 
 from wrenchline.accounts.models import User
 from wrenchline.core.errors import RuleViolationError
+from wrenchline.core.idempotency import UNUSABLE_ID_MESSAGE
 from wrenchline.core.models import Organisation, OrganisationCounter
 from wrenchline.core.transactions import begin_write
 
@@ -19,7 +20,7 @@ def set_up_organisation(*, admin: User, values: dict[str, Any]) -> Organisation:
         raise RuleViolationError("Your organisation is already set up.", "organisation_exists")
     organisation = Organisation(**values)
     if Organisation.objects.filter(id=organisation.id).exists():
-        raise ValidationError({"id": "This id cannot be used."})
+        raise ValidationError({"id": UNUSABLE_ID_MESSAGE})
     organisation.save(force_insert=True)
     OrganisationCounter.objects.create(organisation=organisation)
     with begin_write(organisation, admin.id) as write:

@@ -16,12 +16,12 @@ from wrenchline.imports.plans.steps import merge_steps
 from wrenchline.imports.reading.sheets import Sheet
 from wrenchline.imports.results import ImportDetails, PlanEntry
 from wrenchline.imports.rows import Outcome, Row, reject_duplicates
-from wrenchline.objects.models import ChangeKind, ObjectStatus
-from wrenchline.objects.services import log_change
+from wrenchline.objects.models import ObjectStatus
 from wrenchline.orders.models import UNFINISHED_STATUSES, WorkOrder
 from wrenchline.plans.calibration import refresh_calibration
 from wrenchline.plans.models import MaintenancePlan
 from wrenchline.plans.schedule import compute_next_due, describe_schedule
+from wrenchline.plans.services import log_schedule_change
 
 # The fields whose parsed value is stored as it is. `object` and `title` only identify the plan.
 VALUE_FIELD_NAMES = ("kind", "interval_value", "interval_unit", "start_date", "lead_days")
@@ -77,7 +77,7 @@ class PlanImporter:
                 if draft.stored_plan is None:
                     batched_write.insert_record(draft.plan)
                 elif draft.changes:
-                    _log_schedule_change(batched_write, draft.stored_plan, draft.plan)
+                    log_schedule_change(batched_write, draft.stored_plan, draft.plan)
                     batched_write.update_record(draft.stored_plan, **draft.changes)
         for draft in self.drafts:
             if draft.changes and draft.plan.is_calibration:
@@ -124,21 +124,6 @@ def _build_edit_draft(
     plan = copy(stored_plan)
     vars(plan).update(changes)
     return PlanDraft(summary, plan, stored_plan, changes)
-
-
-def _log_schedule_change(
-    write: WriteTransaction, stored_plan: MaintenancePlan, plan: MaintenancePlan
-) -> None:
-    old_schedule, new_schedule = describe_schedule(stored_plan), describe_schedule(plan)
-    if new_schedule != old_schedule:
-        log_change(
-            write,
-            object_id=plan.object_id,
-            kind=ChangeKind.PLAN_SCHEDULE,
-            plan_title=plan.title,
-            old_value=old_schedule,
-            new_value=new_schedule,
-        )
 
 
 def _count_due_orders(organisation: Organisation, drafts: list[PlanDraft], today: date) -> int:

@@ -5,10 +5,9 @@ from collections import defaultdict
 from typing import Any
 from uuid import uuid4
 
-from wrenchline.core.limits import MAX_STEP_COUNT
+from wrenchline.core.limits import MAX_STEP_COUNT, MAX_STEP_TEXT_LENGTH
 from wrenchline.imports.fields import InvalidCellError
 from wrenchline.imports.text import build_lookup_key, clean_line
-from wrenchline.plans.serializers import MAX_STEP_TEXT_LENGTH
 
 INLINE_SEPARATOR = re.compile("[;|]")
 LIST_MARKER = re.compile(r"^(?:\d+[.)]|[-–*•])(?:\s+|$)")
