@@ -21,6 +21,7 @@ os.environ.setdefault("EMAIL_URL", f"smtp://{HOST}:{SMTP_PORT}")
 os.environ.setdefault("REDIS_KEY_PREFIX", database_name)
 os.environ.setdefault("MEDIA_ROOT", str(STATE_DIRECTORY / "media"))
 
+# Re-exports every production setting. It reads the environment, so it follows the defaults.
 from config.settings import *  # noqa: E402, F403
 
 ROOT_URLCONF = "dev.server.urls"

@@ -11,6 +11,7 @@ os.environ.setdefault("DATABASE_POOL_SIZE", "24")
 os.environ["REDIS_KEY_PREFIX"] = f"wrenchline-test-{os.getpid()}"
 os.environ.setdefault("MEDIA_ROOT", os.path.join(tempfile.gettempdir(), "wrenchline-test-media"))
 
+# Re-exports every production setting. It reads the environment, so it follows the defaults.
 from config.settings import *  # noqa: F403
 
 PASSWORD_HASHERS = ["django.contrib.auth.hashers.MD5PasswordHasher"]

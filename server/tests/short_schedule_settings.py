@@ -1,5 +1,6 @@
 """Production settings in which generation and pending e-mail run every two seconds."""
 
+# Re-exports every production setting.
 from config.settings import *  # noqa: F403
 from config.settings import CELERY_BEAT_SCHEDULE
 

@@ -18,6 +18,7 @@ class SmtpRecorder:
         self.recipients = []
         self.messages = []
 
+    # aiosmtpd finds these hooks by the upper-case name of their SMTP command.
     async def handle_RCPT(self, server, session, envelope, address, options):  # noqa: N802
         if address in self.refused_addresses:
             return self.address_refusal_reply

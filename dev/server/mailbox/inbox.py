@@ -55,6 +55,7 @@ class Inbox:
             if not recipient or recipient.lower() in message.recipients
         ]
 
+    # aiosmtpd finds these hooks by the upper-case name of their SMTP command.
     async def handle_RCPT(  # noqa: N802
         self, server: SMTP, session: Session, envelope: Envelope, address: str, options: list[str]
     ) -> str:

@@ -31,6 +31,7 @@ def get_last_generation_time() -> datetime | None:
 
 def check_database_connection() -> None:
     """Raise `OperationalError` if the pool has no connection within `DATABASE_TIMEOUT_SECONDS`."""
+    # django-stubs types `connection` as the base wrapper, which has no `pool`.
     pool = connection.pool  # type: ignore[attr-defined]
     pool.open()
     with connection.wrap_database_errors:

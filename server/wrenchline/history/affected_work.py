@@ -1,4 +1,4 @@
-"""The work that a failed calibration of an instrument calls into question."""
+"""Selects the orders and events that used an instrument since its last passed calibration."""
 
 from datetime import UTC, datetime, time
 from zoneinfo import ZoneInfo

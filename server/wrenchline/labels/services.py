@@ -44,7 +44,7 @@ def render_labels(
 
 
 def _shorten_location(path: str) -> str:
-    """Drop the outermost ancestors of a long `path`, because the nearest ones say the most."""
+    """Drop ancestors from the root down until `path` fits `MAX_LOCATION_LENGTH`."""
     names = path.split(PATH_SEPARATOR)
     while len(path) > MAX_LOCATION_LENGTH and len(names) > 1:
         names = names[1:]

@@ -1,4 +1,4 @@
-"""Takes a user out of the team, with their assignments, and brings them back."""
+"""Deactivates and reactivates users, revokes invitations, and reassigns orders and plans."""
 
 from typing import Any
 

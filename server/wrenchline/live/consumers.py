@@ -35,7 +35,7 @@ class LiveConsumer(AsyncJsonWebsocketConsumer):
     is_closing = False
 
     async def __call__(self, scope: Any, receive: Any, send: Any) -> None:
-        """Close the socket in an outage, so that the client does not take silence for no change."""
+        """Close the socket in an outage, so that the client polls and reconnects."""
         try:
             await super().__call__(scope, receive, send)
         except (RedisError, TimeoutError, OperationalError) as error:

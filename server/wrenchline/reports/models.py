@@ -34,6 +34,7 @@ class ReportTemplate(VersionedModel):
     # The JSON columns are in the form of `ReportDefinitionSerializer`.
     columns = models.JSONField(default=list)
     filter = models.JSONField(default=dict)
+    # `group_by` and `chart_column` are nullable text, because the pull sends them as stored.
     group_by = models.CharField(max_length=MAX_KEY_LENGTH, null=True)  # noqa: DJ001
     sort = models.JSONField(null=True)
     date_range = models.JSONField(null=True)

@@ -87,6 +87,7 @@ class DefinitionFieldsSerializer(StrictSerializer):
     # A stored template can be sent as a definition.
     ignored_keys = ("id", "version", "orgId")
 
+    # DRF's stubs take a field named `source` for the attribute `Field.source`.
     source = serializers.ChoiceField(ReportSource.choices)  # type: ignore[assignment]
     columns = serializers.ListField(
         child=serializers.CharField(max_length=MAX_KEY_LENGTH),

@@ -15,7 +15,7 @@ from wrenchline.resources.tests.factories import (
 
 
 @pytest.fixture(autouse=True)
-def fixed_clock():
+def set_clock():
     """Orders are created before every calibration, unless a test says otherwise."""
     with time_machine.travel("2026-01-01T12:00Z"):
         yield

@@ -1,4 +1,4 @@
-"""Rejects the rows that would leave an orphan, a cycle or too deep a tree."""
+"""Rejects the rows that would leave an orphan, a cycle or a tree deeper than `MAX_TREE_DEPTH`."""
 
 from wrenchline.core.limits import MAX_TREE_DEPTH
 from wrenchline.imports.objects.nodes import Node, group_by_parent

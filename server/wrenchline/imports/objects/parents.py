@@ -40,7 +40,9 @@ def resolve_parents(
 ) -> list[Node]:
     """Set `requested_parent` or add an error. Return one new node for each missing parent."""
     index = NodeIndex(nodes)
-    children_by_row = {row: node for row, node in nodes_by_row.items() if _names_parent(row)}
+    children_by_row = {
+        row: node for row, node in nodes_by_row.items() if _has_parent_reference(row)
+    }
     missing_parents = []
     # Rows that give a name go first, so that a code alone does not become the parent's name.
     for row in sorted(children_by_row, key=_count_parent_values, reverse=True):
@@ -56,7 +58,7 @@ def _count_parent_values(row: Row) -> int:
     return len(row.values.keys() & PARENT_FIELD_NAMES)
 
 
-def _names_parent(row: Row) -> bool:
+def _has_parent_reference(row: Row) -> bool:
     return _count_parent_values(row) > 0 and row.errors.keys().isdisjoint(PARENT_FIELD_NAMES)
 
 

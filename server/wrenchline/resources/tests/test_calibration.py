@@ -7,7 +7,7 @@ from wrenchline.resources.tests.factories import CalibrationOrderFactory, Calibr
 
 
 @pytest.fixture(autouse=True)
-def fixed_clock():
+def set_clock():
     with time_machine.travel("2027-06-01T12:00Z"):
         yield
 

@@ -19,7 +19,7 @@ CHILD_TABLES = [("resources", ResourceFactory), ("attachments", AttachmentFactor
 
 
 @pytest.fixture(autouse=True)
-def fixed_clock():
+def set_clock():
     with time_machine.travel("2027-04-01T12:00Z", tick=False):
         yield
 
