@@ -2,6 +2,7 @@
 
 from django.db.models import QuerySet, TextChoices
 
+from wrenchline.core.batches import batch_writes
 from wrenchline.core.transactions import WriteTransaction
 from wrenchline.objects.models import ChangeKind, MaintenanceObject, ObjectChange, ObjectStatus
 from wrenchline.objects.tree import select_subtree_ids
@@ -57,16 +58,14 @@ def _log_changes(
     old_value: str,
     new_value: str,
 ) -> None:
-    ObjectChange.objects.bulk_create(
-        ObjectChange(
-            organisation=write.organisation,
-            version=write.version,
-            object_id=object_id,
-            kind=kind,
-            old_value=old_value,
-            new_value=new_value,
-            changed_by_id=write.user_id,
-            changed_at=write.now,
-        )
-        for object_id in objects.values_list("id", flat=True)
-    )
+    with batch_writes(write) as batched_write:
+        for object_id in objects.values_list("id", flat=True):
+            change = ObjectChange(
+                object_id=object_id,
+                kind=kind,
+                old_value=old_value,
+                new_value=new_value,
+                changed_by_id=write.user_id,
+                changed_at=write.now,
+            )
+            batched_write.insert_record(change)

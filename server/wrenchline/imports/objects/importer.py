@@ -2,9 +2,9 @@
 
 from typing import Any
 
+from wrenchline.core.batches import batch_writes
 from wrenchline.core.models import Organisation
 from wrenchline.core.transactions import WriteTransaction
-from wrenchline.imports.batches import batch_writes
 from wrenchline.imports.objects.ancestry import check_ancestry
 from wrenchline.imports.objects.fields import OBJECT_FIELDS, VALUE_FIELD_NAMES
 from wrenchline.imports.objects.nodes import Node, load_stored_nodes, match_rows

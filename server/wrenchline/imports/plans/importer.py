@@ -5,9 +5,9 @@ from dataclasses import dataclass
 from datetime import date
 from typing import Any
 
+from wrenchline.core.batches import batch_writes
 from wrenchline.core.models import Organisation
 from wrenchline.core.transactions import WriteTransaction
-from wrenchline.imports.batches import batch_writes
 from wrenchline.imports.options import ImportOptions
 from wrenchline.imports.plans.fields import PLAN_FIELDS
 from wrenchline.imports.plans.parsing import parse_plan_rows
