@@ -23,7 +23,8 @@ def match_recent_events(organisation: Organisation) -> Q:
 
 
 def match_recent_orders(organisation: Organisation) -> Q:
-    return Q(id__in=_select_order_ids(organisation))
+    is_recent = Q(status__in=UNFINISHED_STATUSES) | Q(received_at__gte=_get_window_start())
+    return Q(is_recent, organisation=organisation)
 
 
 def match_recent_resources(organisation: Organisation) -> Q:
@@ -35,16 +36,10 @@ def match_recent_attachments(organisation: Organisation) -> Q:
     return Q(parent_id__in=_select_order_and_event_ids(organisation).union(object_ids))
 
 
-def _select_order_ids(organisation: Organisation) -> QuerySet[Any]:
-    """With a UNION, PostgreSQL starts from the few recent rows. With OR, it scans the old ones."""
-    order_ids = WorkOrder.objects.filter(organisation=organisation).values("id")
-    unfinished_ids = order_ids.filter(status__in=UNFINISHED_STATUSES)
-    return unfinished_ids.union(order_ids.filter(received_at__gte=_get_window_start()))
-
-
 def _select_order_and_event_ids(organisation: Organisation) -> QuerySet[Any]:
+    order_ids = WorkOrder.objects.filter(match_recent_orders(organisation)).values("id")
     event_ids = Event.objects.filter(match_recent_events(organisation)).values("id")
-    return _select_order_ids(organisation).union(event_ids)
+    return order_ids.union(event_ids, all=True)
 
 
 def _get_window_start() -> datetime:
