@@ -1,5 +1,6 @@
 from typing import Any
 
+from django.db.models import QuerySet
 from rest_framework import serializers
 from rest_framework.pagination import LimitOffsetPagination
 from rest_framework.request import Request
@@ -24,6 +25,13 @@ class OffsetPagination(LimitOffsetPagination):
 
     def get_offset(self, request: Request) -> int:
         return _parse_page_query(request)["offset"]
+
+    def slice_queryset(self, queryset: QuerySet[Any], request: Request) -> QuerySet[Any]:
+        """Like `paginate_queryset`, but leave the page unevaluated."""
+        page = _parse_page_query(request)
+        self.request, self.limit, self.offset = request, page["limit"], page["offset"]
+        self.count = queryset.count()
+        return queryset[self.offset : self.offset + self.limit]
 
 
 def _parse_page_query(request: Request) -> dict[str, int]:

@@ -12,6 +12,7 @@ from django.db.models.functions import Coalesce
 
 from wrenchline.attachments.models import Attachment
 from wrenchline.core.models import Organisation
+from wrenchline.core.rows import Row, read_rows
 from wrenchline.core.serializers import RecordSerializer
 from wrenchline.events.serializers import EventSerializer
 from wrenchline.history.cursor import HistoryCursor
@@ -20,7 +21,6 @@ from wrenchline.objects.serializers import ObjectChangeSerializer
 from wrenchline.orders.serializers import WorkOrderSerializer
 from wrenchline.resources.models import Resource
 from wrenchline.resources.serializers import ResourceSerializer
-from wrenchline.sync.rows import Row, read_rows
 
 
 class EntryType(models.TextChoices):

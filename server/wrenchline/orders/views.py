@@ -5,7 +5,9 @@ from rest_framework.decorators import action
 from rest_framework.request import Request
 from rest_framework.response import Response
 
+from wrenchline.core.pagination import OffsetPagination
 from wrenchline.core.roles import ALL_ROLES, PLANNING_ROLES
+from wrenchline.core.rows import read_rows
 from wrenchline.core.serializers import validate_input
 from wrenchline.core.transactions import WriteTransaction
 from wrenchline.core.views import RecordViewSet, begin_request_write
@@ -36,6 +38,11 @@ class OrderViewSet(RecordViewSet[WorkOrder]):
         "complete_order": FIELD_WORK_ROLES,
         "cancel_order": FIELD_WORK_ROLES,
     }
+
+    def list(self, request: Request, *args: Any, **path: Any) -> Response:
+        paginator = OffsetPagination()
+        page = paginator.slice_queryset(self.filter_queryset(self.get_queryset()), request)
+        return paginator.get_paginated_response(read_rows(WorkOrderSerializer, page))
 
     def create_record(self, write: WriteTransaction, values: dict[str, Any]) -> WorkOrder:
         return services.create_order(write, values=values)

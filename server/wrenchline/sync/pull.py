@@ -12,8 +12,8 @@ from django.db.models import Q, QuerySet
 from wrenchline.accounts.models import User
 from wrenchline.accounts.serializers import OrganisationSerializer
 from wrenchline.core.models import Organisation, OrganisationCounter, Tombstone
+from wrenchline.core.rows import Row, read_rows
 from wrenchline.sync.cursor import MIN_ID, Cursor
-from wrenchline.sync.rows import Row, read_rows
 from wrenchline.sync.tables import TABLES, ReplicatedTable
 
 _HAS_CHANGES_SQL = """(
@@ -25,19 +25,22 @@ _HAS_CHANGES_SQL = """(
 
 def pull_changes(user: User, cursor: Cursor | None, page_size: int) -> dict[str, Any]:
     """Return the page after `cursor`, in the form that `ChangePageSerializer` describes."""
-    with _read_snapshot():
-        counter = OrganisationCounter.objects.get(organisation=user.organisation)
-        start = _choose_start(user, cursor, counter)
-        page = {
-            "cursor": str(start),
-            "hasMore": False,
-            "reset": start != cursor,
-            "totalCount": None,
-            "organisation": None,
-            "records": _build_empty_records(),
-            "tombstones": [],
-        }
-        if start != start.advance_to(counter.version):
+    counters = OrganisationCounter.objects.filter(organisation=user.organisation)
+    counter = counters.get()
+    start = _choose_start(user, cursor, counter)
+    page = {
+        "cursor": str(start),
+        "hasMore": False,
+        "reset": start != cursor,
+        "totalCount": None,
+        "organisation": None,
+        "records": _build_empty_records(),
+        "tombstones": [],
+    }
+    # Most pulls find no change, and they need no transaction.
+    if start != start.advance_to(counter.version):
+        with _read_snapshot():
+            counter = counters.select_related("organisation").get()
             page |= _read_page(counter, user, start, page_size, count_rows=start != cursor)
     return page
 

@@ -12,6 +12,7 @@ from wrenchline.attachments.serializers import AttachmentSerializer
 from wrenchline.codes.serializers import CodeSerializer
 from wrenchline.core.models import Organisation, VersionedModel
 from wrenchline.core.roles import ALL_ROLES, PLANNING_ROLES, Role
+from wrenchline.core.rows import Row
 from wrenchline.core.serializers import RecordSerializer
 from wrenchline.events.serializers import EventSerializer
 from wrenchline.objects.serializers import MaintenanceObjectSerializer, ObjectChangeSerializer
@@ -21,7 +22,6 @@ from wrenchline.presets.serializers import PrinterPresetSerializer, RecipientGro
 from wrenchline.reports.serializers import ReportTemplateSerializer
 from wrenchline.resources.serializers import ResourceSerializer
 from wrenchline.selections.serializers import SavedSelectionSerializer
-from wrenchline.sync.rows import Row
 from wrenchline.sync.window import (
     match_recent_attachments,
     match_recent_changes,

@@ -134,3 +134,10 @@ def test_invalid_parameter_is_rejected(planner_client, parameter, value):
     response = planner_client.get("/orders", {parameter: value})
 
     assert (response.status_code, list(response.json()["fields"])) == (422, [parameter])
+
+
+def test_listed_order_equals_the_response_of_its_last_write(organisation, technician_client):
+    order = OrderFactory(organisation=organisation)
+    started_order = technician_client.post(f"/orders/{order.id}/start").json()
+
+    assert technician_client.get("/orders").json()["results"] == [started_order]
