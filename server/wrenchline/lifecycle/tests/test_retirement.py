@@ -3,6 +3,7 @@ import pytest
 from tests.factories import ObjectFactory, OrderFactory
 from wrenchline.objects.models import MaintenanceObject, ObjectChange
 from wrenchline.orders.models import WorkOrder
+from wrenchline.sync.tests.devices import Device
 
 
 @pytest.fixture
@@ -113,6 +114,17 @@ def test_cancellation_names_reason_and_user(organisation, planner, objects_by_na
 
     order.refresh_from_db()
     assert (order.cancel_note, order.cancelled_by) == ("Line was retired.", planner)
+
+
+def test_queued_start_conflicts_with_the_cancellation(
+    organisation, technician, objects_by_name, retire_object
+):
+    order = OrderFactory(organisation=organisation, object=objects_by_name["Line"])
+    retire_object("Line", orders="cancel")
+
+    result = Device(technician).push_operation("order.start", order.id, baseVersion=order.version)
+
+    assert (result["status"], result["conflict"]) == ("applied", True)
 
 
 def test_done_order_does_not_block_retirement(organisation, objects_by_name, retire_object):
