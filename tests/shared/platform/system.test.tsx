@@ -1,6 +1,7 @@
 import { writeFile } from '@dr.pogodin/react-native-fs';
 import NetInfo from '@react-native-community/netinfo';
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import DateTimePickerModal from 'react-native-modal-datetime-picker';
 import Share from 'react-native-share';
 
 import { createConnectivity } from '../../../src/shared/platform/native/connectivity';
@@ -79,4 +80,13 @@ it('reports a cancelled date picker', () => {
   fireEvent.press(screen.getByText('Cancel'));
 
   expect(onCancel).toHaveBeenCalledTimes(1);
+});
+
+it('keeps the initial date of an open date picker after a re-render', () => {
+  const props = { mode: 'date', onConfirm: jest.fn(), onCancel: jest.fn() };
+  render(<DatePicker {...props} value={new Date(1000)} />);
+
+  screen.rerender(<DatePicker {...props} value={new Date(2000)} />);
+
+  expect(screen.UNSAFE_getByType(DateTimePickerModal).props.date).toEqual(new Date(1000));
 });
