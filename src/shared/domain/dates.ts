@@ -9,7 +9,7 @@ export function toIsoDate(date: Date): string {
   return formatISO(date, { representation: 'date' });
 }
 
-export function getDateInTimeZone(timestamp: number, timeZone: string): string {
+function formatDateInTimeZone(timestamp: number, timeZone: string): string {
   const formatter = new Intl.DateTimeFormat('en-US', {
     timeZone,
     year: 'numeric',
@@ -18,6 +18,18 @@ export function getDateInTimeZone(timestamp: number, timeZone: string): string {
   });
   const [month, day, year] = formatter.format(timestamp).split('/');
   return `${year}-${month}-${day}`;
+}
+
+/**
+ * Uses the phone's own time zone if its database lacks `timeZone`. Older Android versions lack
+ * names such as "Europe/Kyiv", for which Hermes throws.
+ */
+export function getDateInTimeZone(timestamp: number, timeZone: string): string {
+  try {
+    return formatDateInTimeZone(timestamp, timeZone);
+  } catch {
+    return toIsoDate(new Date(timestamp));
+  }
 }
 
 export function addCalendarDays(isoDate: string, dayCount: number): string {

@@ -8,6 +8,12 @@ it.each([
   expect(getDateInTimeZone(Date.parse(instant), 'Pacific/Auckland')).toBe(expected);
 });
 
+it('gives the local date for a time zone that the platform lacks', () => {
+  const timestamp = new Date(2027, 0, 10, 23, 30).getTime();
+
+  expect(getDateInTimeZone(timestamp, 'Europe/Unknown')).toBe('2027-01-10');
+});
+
 it.each([
   ['2027-02-26', '3 days overdue'],
   ['2027-03-01', 'Due today'],
