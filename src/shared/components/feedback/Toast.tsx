@@ -6,7 +6,7 @@ import {
   useEffect,
   useState,
 } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, KeyboardAvoidingView } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -40,7 +40,7 @@ export function useToast(): ShowToast {
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
-  const bottom = useSafeAreaInsets().bottom + FLOATING_BUTTON_CLEARANCE;
+  const marginBottom = useSafeAreaInsets().bottom + FLOATING_BUTTON_CLEARANCE;
   const [toast, setToast] = useState<{ message: string; kind: ToastKind } | null>(null);
   const showToast = useCallback<ShowToast>(
     (message, kind = 'success') => setToast({ message, kind }),
@@ -59,20 +59,21 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   return (
     <ToastContext value={showToast}>
       {children}
-      {toast && (
-        <View style={[styles.overlay, { bottom }]}>
+      {/* Stays mounted, because it ignores a keyboard that opened before it. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
+        {toast && (
           <Animated.View
             role="status"
             entering={FadeInDown.duration(180)}
-            style={[styles.toast, toast.kind === 'error' && styles.errorToast]}
+            style={[styles.toast, toast.kind === 'error' && styles.errorToast, { marginBottom }]}
           >
             <Icon name={ICONS[toast.kind]} color="onPrimary" />
             <Typography variant="bodyStrong" color="onPrimary">
               {toast.message}
             </Typography>
           </Animated.View>
-        </View>
-      )}
+        )}
+      </KeyboardAvoidingView>
     </ToastContext>
   );
 }
@@ -82,6 +83,7 @@ const useStyles = createStyles(({ colors }) => ({
     position: 'absolute',
     left: spacing.lg,
     right: spacing.lg,
+    bottom: 0,
     alignItems: 'center',
     pointerEvents: 'none',
   },
