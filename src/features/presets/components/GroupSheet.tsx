@@ -39,5 +39,5 @@ export function GroupSheet({ group, onClose }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  addresses: { height: 140 },
+  addresses: { minHeight: 140 },
 });

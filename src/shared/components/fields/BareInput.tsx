@@ -43,6 +43,8 @@ export function BareInput({ style, ...props }: BareInputProps): ReactElement {
       placeholderTextColor={colors.textSecondary}
       keyboardAppearance={isDark ? 'dark' : 'light'}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      // iOS leaves a multiline input behind the keyboard if the input has its own scrolling.
+      scrollEnabled={props.multiline ? false : undefined}
       style={[styles.input, { color: colors.text }, props.multiline && styles.multiline, style]}
       {...props}
     />
