@@ -39,6 +39,8 @@ export function ScreenStack({ screens, initialRouteNames, Guard, children }: Pro
           screenOptions={{
             headerShown: false,
             freezeOnBlur: true,
+            // From iOS 26 the back swipe covers the whole screen, where it competes with pan gestures.
+            fullScreenGestureEnabled: false,
             contentStyle: { backgroundColor: colors.background },
           }}
           screenLayout={

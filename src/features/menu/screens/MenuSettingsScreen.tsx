@@ -1,6 +1,5 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,19 +11,15 @@ import {
   TextButton,
   Typography,
 } from '../../../shared/components';
+import { useReorderGesture } from '../../../shared/hooks/useReorderGesture';
 import { t } from '../../../shared/i18n';
 import { spacing } from '../../../shared/theme';
 import { MenuEntryRow } from '../components/MenuEntryRow';
 import { useMenuSettingsViewModel } from '../viewmodels/useMenuSettingsViewModel';
 
-/** The list's default gesture also takes horizontal swipes, and so blocks the back swipe of iOS. */
-function createVerticalPanGesture(): PanGesture {
-  return Gesture.Pan().activeOffsetY([-10, 10]);
-}
-
 export function MenuSettingsScreen(): ReactElement {
   const { entries, moveEntry, setEntryVisible, resetMenu } = useMenuSettingsViewModel();
-  const [panGesture] = useState(createVerticalPanGesture);
+  const panGesture = useReorderGesture();
   const paddingBottom = useSafeAreaInsets().bottom + spacing.lg;
   return (
     <Screen>

@@ -16,6 +16,7 @@ import {
   Typography,
 } from '../../../shared/components';
 import { DragHandle } from '../../../shared/components/controls/DragHandle';
+import { useReorderGesture } from '../../../shared/hooks/useReorderGesture';
 import { t } from '../../../shared/i18n';
 import { createStyles, spacing } from '../../../shared/theme';
 import { MAX_STEP_COUNT, type PlanStep } from '../domain/stepForm';
@@ -28,6 +29,7 @@ export function ChecklistEditor({
   error,
 }: FieldBinding<PlanStep[]>): ReactElement {
   const styles = useStyles();
+  const panGesture = useReorderGesture();
   const [editor, setEditor] = useState<{ index?: number } | null>(null);
   const editedIndex = editor?.index ?? steps.length;
 
@@ -85,6 +87,7 @@ export function ChecklistEditor({
             keyExtractor={step => step.id}
             renderItem={renderStep}
             onReorder={moveStep}
+            panGesture={panGesture}
             scrollEnabled={false}
             initialNumToRender={steps.length}
             keyboardShouldPersistTaps="handled"

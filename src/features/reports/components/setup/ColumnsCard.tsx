@@ -14,6 +14,7 @@ import {
   Typography,
 } from '../../../../shared/components';
 import { DragHandle } from '../../../../shared/components/controls/DragHandle';
+import { useReorderGesture } from '../../../../shared/hooks/useReorderGesture';
 import { t } from '../../../../shared/i18n';
 import { createStyles } from '../../../../shared/theme';
 import { changeColumns, isRunnable, listVisibleColumns } from '../../domain/definition';
@@ -23,6 +24,7 @@ import { CardNote } from './CardNote';
 
 export function ColumnsCard({ editor }: { editor: DefinitionEditor }): ReactElement {
   const styles = useStyles();
+  const panGesture = useReorderGesture();
   const { source, definition, setDefinition, setSheet } = editor;
   const columns = listVisibleColumns(source, definition);
   const keys = columns.map(column => column.key);
@@ -76,6 +78,7 @@ export function ColumnsCard({ editor }: { editor: DefinitionEditor }): ReactElem
         keyExtractor={column => column.key}
         renderItem={renderColumn}
         onReorder={moveColumn}
+        panGesture={panGesture}
         scrollEnabled={false}
         initialNumToRender={source.columns.length}
       />
