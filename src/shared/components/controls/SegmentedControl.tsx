@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
+// On Android the pan gesture of a sheet cancels the scrolling of React Native's own `ScrollView`.
+import { ScrollView } from 'react-native-gesture-handler';
 
 import { createStyles, radius, spacing } from '../../theme';
 import { Icon } from '../base/Icon';
