@@ -69,6 +69,7 @@ export function createTestAdapters(handlers: FakeHandlers) {
     openSocket: jest.fn(() => () => {}),
     uncaughtErrors: { subscribe: jest.fn(() => () => {}) },
     osVersion: 'ios 26.1',
+    setColorScheme: jest.fn(),
     Gradient: View,
     DatePicker: props => <View accessible aria-label="Date picker" {...props} />,
     httpAdapter: createHttpAdapter(handlers),

@@ -27,6 +27,7 @@ export function createBrowserAdapters(): PlatformAdapters {
     openSocket,
     uncaughtErrors,
     osVersion: 'preview 1',
+    setColorScheme: () => {},
     Gradient,
     DatePicker,
   };

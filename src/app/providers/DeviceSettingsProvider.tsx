@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { useColorScheme } from 'react-native';
 
 import { usePlatform } from '../../shared/platform/PlatformContext';
@@ -19,19 +19,24 @@ interface Props {
 
 /** Provides the device settings, and the theme that follows from them. */
 export function DeviceSettingsProvider({ defaultServerUrl, children }: Props): ReactElement {
-  const { storage } = usePlatform();
+  const { storage, setColorScheme } = usePlatform();
   const systemScheme = useColorScheme();
   const [settings, setSettings] = useState<DeviceSettings | null>(null);
   const startup = useStartupTask(async () =>
     setSettings(await loadDeviceSettings(storage, defaultServerUrl)),
   );
+  const theme = settings?.theme ?? 'system';
+
+  useEffect(() => {
+    setColorScheme(theme === 'system' ? 'unspecified' : theme);
+  }, [theme, setColorScheme]);
 
   async function updateSettings(changes: Partial<DeviceSettings>): Promise<void> {
     await saveDeviceSettings(storage, changes);
     setSettings(current => current && { ...current, ...changes });
   }
 
-  const scheme = !settings || settings.theme === 'system' ? systemScheme : settings.theme;
+  const scheme = theme === 'system' ? systemScheme : theme;
   return (
     <ThemeContext value={scheme === 'dark' ? darkTheme : lightTheme}>
       {settings ? (

@@ -1,6 +1,6 @@
 import type { AxiosAdapter } from 'axios';
 import type { ComponentType, ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import type { ColorSchemeName, StyleProp, ViewStyle } from 'react-native';
 
 import type { GradientColors } from '../theme/colors';
 import type { Camera } from './Camera';
@@ -97,6 +97,8 @@ export interface PlatformAdapters {
   uncaughtErrors: UncaughtErrors;
   /** Such as "ios 26.1", or "android 36" with the API level. */
   osVersion: string;
+  /** Sets the theme of native dialogs and indicators. "unspecified" follows the system. */
+  setColorScheme: (scheme: ColorSchemeName) => void;
   Gradient: ComponentType<GradientProps>;
   DatePicker: ComponentType<DatePickerProps>;
   /** The HTTP transport. Defaults to that of axios. */

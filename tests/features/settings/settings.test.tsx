@@ -89,6 +89,15 @@ it('reports a wrong current password', async () => {
   expect(screen.getByText('This is not your current password.')).toBeOnTheScreen();
 });
 
+it('passes the chosen theme to the platform', async () => {
+  const { adapters } = await renderSettings();
+  await pressButton(/Theme/);
+
+  await pressControl('radio', /Dark/);
+
+  expect(adapters.setColorScheme.mock.calls).toEqual([['unspecified'], ['dark']]);
+});
+
 it('applies the chosen theme after a restart', async () => {
   const { restartApp } = await renderSettings();
   await pressButton(/Theme/);

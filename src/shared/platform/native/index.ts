@@ -1,4 +1,4 @@
-import { Platform } from 'react-native';
+import { Appearance, Platform } from 'react-native';
 
 import type { PlatformAdapters } from '../PlatformAdapters';
 import { createCamera } from './camera';
@@ -29,6 +29,7 @@ export function createNativeAdapters(): PlatformAdapters {
     openSocket,
     uncaughtErrors,
     osVersion: `${Platform.OS} ${Platform.Version}`,
+    setColorScheme: Appearance.setColorScheme,
     Gradient,
     DatePicker,
   };
