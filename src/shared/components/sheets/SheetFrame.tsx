@@ -4,7 +4,7 @@ import {
   BottomSheetModal,
 } from '@gorhom/bottom-sheet';
 import { createContext, type ReactElement, type ReactNode, useEffect, useRef } from 'react';
-import { Keyboard, StyleSheet, View, type ViewProps } from 'react-native';
+import { Keyboard, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackHandler } from '../../hooks/useBackHandler';
@@ -31,16 +31,6 @@ export interface SheetFrameProps {
   isLocked?: boolean;
   isFullHeight?: boolean;
   children: ReactNode;
-}
-
-/** VoiceOver skips only the siblings of a modal view, and this one is the navigator's sibling. */
-function ModalContainer({ children }: { children?: ReactNode }): ReactElement {
-  const styles = useStyles();
-  return (
-    <View accessibilityViewIsModal style={[StyleSheet.absoluteFill, styles.container]}>
-      {children}
-    </View>
-  );
 }
 
 function Backdrop(
@@ -116,7 +106,6 @@ export function SheetFrame({
       snapPoints={isFullHeight ? FULL_HEIGHT : undefined}
       enableDynamicSizing={!isFullHeight}
       enablePanDownToClose={!isLocked}
-      containerComponent={ModalContainer}
       backdropComponent={isLocked ? LockedBackdrop : Backdrop}
       containerComponent={Container}
       backgroundComponent={Background}
@@ -155,7 +144,6 @@ export function SheetFrame({
 export const SHEET_HEADER_HEIGHT = 56;
 
 const useStyles = createStyles(({ colors, tones }) => ({
-  container: { pointerEvents: 'box-none' },
   backdrop: { backgroundColor: colors.scrim },
   background: {
     borderTopLeftRadius: radius.sheet,

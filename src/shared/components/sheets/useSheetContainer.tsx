@@ -1,4 +1,5 @@
 import { type FC, type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 /** Longer than the closing animation. */
 const REMOVAL_DELAY_MS = 400;
@@ -11,7 +12,12 @@ function createContainer(): { Container: FC<PropsWithChildren>; scheduleRemoval:
     useEffect(() => {
       removeContent = () => setIsRemoved(true);
     }, []);
-    return isRemoved ? null : children;
+    // VoiceOver skips only the siblings of a modal view, and this one is the navigator's sibling.
+    return isRemoved ? null : (
+      <View accessibilityViewIsModal style={[StyleSheet.absoluteFill, styles.container]}>
+        {children}
+      </View>
+    );
   }
 
   function scheduleRemoval(): void {
@@ -30,3 +36,7 @@ export function useSheetContainer(): FC<PropsWithChildren> {
   useEffect(() => scheduleRemoval, [scheduleRemoval]);
   return Container;
 }
+
+const styles = StyleSheet.create({
+  container: { pointerEvents: 'box-none' },
+});
