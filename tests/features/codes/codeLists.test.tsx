@@ -4,8 +4,11 @@ import { buildCode } from '../../../dev/fakeApi/records';
 import { buildApiError, dropRequest } from '../../support/fakeServer';
 import { fillField, pressButton, pressControl, renderApp } from '../../support/renderApp';
 
-async function renderFilledCodeForm(handleCreate) {
-  await renderApp({ user: { role: 'admin' }, handlers: { 'post /codes': handleCreate } });
+async function renderFilledCodeForm(handleCreate, handleUpdate = dropRequest) {
+  await renderApp({
+    user: { role: 'admin' },
+    handlers: { 'post /codes': handleCreate, 'patch /codes/{id}': handleUpdate },
+  });
   await pressControl('menuitem', 'Code Lists');
   await pressButton('Add code');
   await fillField('Code', 'F12');
@@ -43,4 +46,51 @@ it('asks before closing a form with changes', async () => {
   await pressButton('Close');
 
   expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+});
+
+it("sends only the edited field, so that a colleague's change stays", async () => {
+  const code = buildCode({ list: 'fault', text: 'Overpressure' });
+  const handleUpdate = jest.fn(() => code);
+  await renderApp({
+    user: { role: 'admin' },
+    records: { codes: [code] },
+    handlers: { 'patch /codes/{id}': handleUpdate },
+  });
+  await pressControl('menuitem', 'Code Lists');
+  await pressButton(/Overpressure/);
+  await fillField('Text', 'Leak');
+
+  await pressButton('Save code');
+
+  expect(handleUpdate.mock.lastCall[0].body).toEqual({ text: 'Leak' });
+});
+
+describe('saving again after a lost response', () => {
+  async function renderAfterLostResponse() {
+    const handleCreate = jest
+      .fn(() => buildCode(handleCreate.mock.calls[0][0].body))
+      .mockImplementationOnce(dropRequest);
+    const handleUpdate = jest.fn(({ body }) => buildCode(body));
+    await renderFilledCodeForm(handleCreate, handleUpdate);
+    await pressButton('Save code');
+    return handleUpdate;
+  }
+
+  it('sends the edits that were made since', async () => {
+    const handleUpdate = await renderAfterLostResponse();
+    await fillField('Text', 'Leak');
+
+    await pressButton('Save code');
+
+    expect(handleUpdate.mock.lastCall[0].body).toEqual({ text: 'Leak' });
+  });
+
+  it('sends no update without an edit', async () => {
+    const handleUpdate = await renderAfterLostResponse();
+
+    await pressButton('Save code');
+
+    expect(screen.getByText('Code saved')).toBeOnTheScreen();
+    expect(handleUpdate).not.toHaveBeenCalled();
+  });
 });

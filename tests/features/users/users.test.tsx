@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { buildChangePage, buildOrder, buildPlan, buildUser } from '../../../dev/fakeApi/records';
-import { buildApiError } from '../../support/fakeServer';
+import { buildApiError, dropRequest } from '../../support/fakeServer';
 import { fillField, pressButton, pressControl, renderApp } from '../../support/renderApp';
 
 const JO = buildUser({ displayName: 'Jo Keller', email: 'jo@example.com' });
@@ -50,6 +50,20 @@ describe('invitations', () => {
     expect(
       screen.getByLabelText('Sam Okafor · Planner · Invited · sam@example.com'),
     ).toBeOnTheScreen();
+  });
+
+  it('invites a corrected address under a new id after a lost response', async () => {
+    const handleInvite = jest.fn(dropRequest);
+    await renderUsers({ handlers: { 'post /users/invite': handleInvite } });
+    await pressButton('Invite user');
+    await fillField('E-mail', 'sma@example.com');
+    await pressButton('Send invitation');
+    await fillField('E-mail', 'sam@example.com');
+
+    await pressButton('Send invitation');
+
+    const [[firstRequest], [secondRequest]] = handleInvite.mock.calls;
+    expect(secondRequest.body.id).not.toBe(firstRequest.body.id);
   });
 
   it('resends an invitation', async () => {

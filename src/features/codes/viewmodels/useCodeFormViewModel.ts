@@ -2,9 +2,15 @@ import { z } from 'zod';
 
 import type { Code, CodeList } from '../../../shared/api/types';
 import { useConfirmation, useToast } from '../../../shared/components';
-import { codeRule, type FormOf, nameRule, useSubmitForm } from '../../../shared/forms';
+import {
+  codeRule,
+  type FormOf,
+  nameRule,
+  omitUnchangedValues,
+  useSubmitForm,
+} from '../../../shared/forms';
 import { type Action, useAction } from '../../../shared/hooks/useAction';
-import { useNewRecordId } from '../../../shared/hooks/useNewRecordId';
+import { useRecordCreation } from '../../../shared/hooks/useRecordCreation';
 import { t } from '../../../shared/i18n';
 import { formatCode } from '../../../shared/i18n/formatRecords';
 import { useSession } from '../../../shared/session/SessionContext';
@@ -28,19 +34,17 @@ export function useCodeFormViewModel({ list, code, onClose }: CodeFormParams): C
   const session = useSession();
   const showToast = useToast();
   const askConfirmation = useConfirmation();
-  const newId = useNewRecordId();
+  const addCode = useRecordCreation(createCode, updateCode);
 
   const form = useSubmitForm({
     schema: codeSchema,
     defaultValues: { code: code?.code ?? '', text: code?.text ?? '', active: code?.active ?? true },
     save: values =>
       code
-        ? updateCode(session, code.id, values)
-        : createCode(session, { ...values, id: newId, list }),
-    onSaved: () => {
-      showToast(t('codes.form.saved'));
-      onClose();
-    },
+        ? updateCode(session, code.id, omitUnchangedValues(values, code))
+        : addCode({ ...values, list }),
+    successMessage: t('codes.form.saved'),
+    onSaved: onClose,
   });
 
   const confirmDeletion = useAction(async (storedCode: Code) => {

@@ -22,12 +22,12 @@ export async function createSelection(
   return applySavedRecord(session, 'selections', await session.api.post('/selections', { body }));
 }
 
-export async function renameSelection(
+export async function updateSelection(
   session: Session,
   id: string,
-  name: string,
+  body: Schemas['PatchedSavedSelectionRequest'],
 ): Promise<SavedSelection> {
-  const selection = await session.api.patch('/selections/{id}', { path: { id }, body: { name } });
+  const selection = await session.api.patch('/selections/{id}', { path: { id }, body });
   return applySavedRecord(session, 'selections', selection);
 }
 

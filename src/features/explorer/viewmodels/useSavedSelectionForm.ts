@@ -3,14 +3,14 @@ import { z } from 'zod';
 import { useConfirmation, useToast } from '../../../shared/components';
 import { type FormOf, nameRule, useSubmitForm } from '../../../shared/forms';
 import { type Action, useAction } from '../../../shared/hooks/useAction';
-import { useNewRecordId } from '../../../shared/hooks/useNewRecordId';
+import { useRecordCreation } from '../../../shared/hooks/useRecordCreation';
 import { t } from '../../../shared/i18n';
 import { useSession } from '../../../shared/session/SessionContext';
 import {
   createSelection,
   deleteSelection,
-  renameSelection,
   type SavedSelection,
+  updateSelection,
 } from '../services/explorerRequests';
 import type { SelectionViewModel } from './useSelectionViewModel';
 
@@ -37,18 +37,16 @@ export function useSavedSelectionForm({
   const session = useSession();
   const showToast = useToast();
   const askConfirmation = useConfirmation();
-  const newId = useNewRecordId();
+  const addSelection = useRecordCreation(createSelection, updateSelection);
 
   const form = useSubmitForm({
     schema: savedSelectionSchema,
     defaultValues: { name: record?.name ?? '' },
     save: ({ name }) =>
-      record
-        ? renameSelection(session, record.id, name)
-        : createSelection(session, { id: newId, name, filter, sort }),
+      record ? updateSelection(session, record.id, { name }) : addSelection({ name, filter, sort }),
+    successMessage: t('explorer.saved.done'),
     onSaved: savedSelection => {
       applySavedSelection(savedSelection);
-      showToast(t('explorer.saved.done'));
       onClose();
     },
   });

@@ -1,10 +1,10 @@
 /** The forms of the sheets that an object's menu opens. */
 import { z } from 'zod';
 
-import type { MaintenanceObject } from '../../../shared/api/types';
+import type { MaintenanceObject, Schemas } from '../../../shared/api/types';
 import { codeRule, type FormOf, nameRule, useSubmitForm } from '../../../shared/forms';
 import { useFileSharing } from '../../../shared/hooks/useFileSharing';
-import { useNewRecordId } from '../../../shared/hooks/useNewRecordId';
+import { useRecordCreation } from '../../../shared/hooks/useRecordCreation';
 import { t } from '../../../shared/i18n';
 import { useAppNavigation } from '../../../shared/navigation/routes';
 import { useSession } from '../../../shared/session/SessionContext';
@@ -12,7 +12,7 @@ import { useAppSelector } from '../../../shared/store/hooks';
 import { selectToday } from '../../../shared/store/selectors/session';
 import { DEFAULT_RETIREMENT, retirementRule } from '../domain/objectForm';
 import { downloadLogbook } from '../services/historyRequests';
-import { duplicateObject, retireObject } from '../services/objectRequests';
+import { duplicateObject, retireObject, updateObject } from '../services/objectRequests';
 
 export interface ObjectSheetProps {
   object: MaintenanceObject;
@@ -34,13 +34,15 @@ export function useDuplicationForm({
   object,
   onClose,
 }: ObjectSheetProps): FormOf<typeof duplicationSchema> {
-  const session = useSession();
   const navigation = useAppNavigation();
-  const id = useNewRecordId();
+  const addDuplicate = useRecordCreation(
+    (session, body: Schemas['DuplicationRequest']) => duplicateObject(session, object.id, body),
+    updateObject,
+  );
   return useSubmitForm({
     schema: duplicationSchema,
     defaultValues: { code: '', name: object.name },
-    save: values => duplicateObject(session, object.id, { ...values, id }),
+    save: values => addDuplicate(values),
     successMessage: t('objects.duplication.done'),
     onSaved: duplicate => {
       onClose();

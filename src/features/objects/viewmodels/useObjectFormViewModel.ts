@@ -5,7 +5,7 @@ import type { z } from 'zod';
 import type { MaintenanceObject, ObjectStatus } from '../../../shared/api/types';
 import { isInSubtree } from '../../../shared/domain/objects';
 import { type FormOf, omitUnchangedValues, useSubmitForm } from '../../../shared/forms';
-import { useNewRecordId } from '../../../shared/hooks/useNewRecordId';
+import { useRecordCreation } from '../../../shared/hooks/useRecordCreation';
 import { t } from '../../../shared/i18n';
 import { useAppNavigation } from '../../../shared/navigation/routes';
 import { useSession } from '../../../shared/session/SessionContext';
@@ -35,7 +35,7 @@ export function useObjectFormViewModel(
   const navigation = useAppNavigation();
   const objects = useAppSelector(selectObjects);
   const parent = useRecord('objects', parentId);
-  const newId = useNewRecordId();
+  const addObject = useRecordCreation(createObject, updateObject);
   const [initialValues] = useState(() =>
     object ? getEditableValues(object) : buildNewObjectValues(parent),
   );
@@ -49,7 +49,7 @@ export function useObjectFormViewModel(
     ...values
   }: z.output<typeof objectSchema>): Promise<MaintenanceObject> {
     if (!object) {
-      return createObject(session, { ...values, id: newId });
+      return addObject(values);
     }
     const changes = omitUnchangedValues(values, initialValues);
     if (!isRetirement(values.status)) {

@@ -10,10 +10,10 @@ import { useAction } from '../../../shared/hooks/useAction';
 import { t } from '../../../shared/i18n';
 import { useAppNavigation } from '../../../shared/navigation/routes';
 import { usePlatform } from '../../../shared/platform/PlatformContext';
+import { updateOrder } from '../../../shared/session/orderRequests';
 import { useSession } from '../../../shared/session/SessionContext';
 import { useAppSelector } from '../../../shared/store/hooks';
 import { selectCanPlan, selectIsOnline } from '../../../shared/store/selectors/session';
-import { updateOrder } from '../services/orderRequests';
 import { CancellationSheet } from './CancellationSheet';
 
 /** Returns why an action that needs the server cannot run now, if it cannot. */

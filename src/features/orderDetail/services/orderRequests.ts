@@ -2,18 +2,6 @@ import type { Schemas } from '../../../shared/api/types';
 import type { Session } from '../../../shared/session/Session';
 import { applySavedRecord } from '../../../shared/sync/recordActions';
 
-export async function updateOrder(
-  session: Session,
-  id: string,
-  body: Schemas['PatchedWorkOrderRequest'],
-): Promise<void> {
-  applySavedRecord(
-    session,
-    'orders',
-    await session.api.patch('/orders/{id}', { path: { id }, body }),
-  );
-}
-
 export async function sendOrder(
   session: Session,
   id: string,

@@ -10,11 +10,11 @@ import {
   requiredChoiceRule,
   useSubmitForm,
 } from '../../../shared/forms';
-import { useNewRecordId } from '../../../shared/hooks/useNewRecordId';
+import { useRecordCreation } from '../../../shared/hooks/useRecordCreation';
 import { t } from '../../../shared/i18n';
 import { formatOrderNumber } from '../../../shared/i18n/formatRecords';
 import { type RouteParams, useAppNavigation } from '../../../shared/navigation/routes';
-import { useSession } from '../../../shared/session/SessionContext';
+import { updateOrder } from '../../../shared/session/orderRequests';
 import { useAppSelector, useRecord } from '../../../shared/store/hooks';
 import { selectToday } from '../../../shared/store/selectors/session';
 import { createOrder } from '../services/orderRequests';
@@ -34,10 +34,9 @@ interface OrderFormViewModel {
 }
 
 export function useOrderFormViewModel({ objectId }: RouteParams['OrderForm']): OrderFormViewModel {
-  const session = useSession();
   const navigation = useAppNavigation();
   const showToast = useToast();
-  const id = useNewRecordId();
+  const addOrder = useRecordCreation(createOrder, updateOrder);
   const form = useSubmitForm({
     schema: orderSchema,
     defaultValues: {
@@ -48,7 +47,7 @@ export function useOrderFormViewModel({ objectId }: RouteParams['OrderForm']): O
       dueDate: useAppSelector(selectToday),
       assigneeId: null,
     },
-    save: values => createOrder(session, { ...values, id }),
+    save: values => addOrder(values, values.objectId),
     onSaved: order => {
       showToast(t('orders.form.saved', { number: formatOrderNumber(order) }));
       navigation.goBack();

@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 
 import type { MaintenanceObject, MaintenancePlan } from '../../../shared/api/types';
 import { omitUnchangedValues, useSubmitForm } from '../../../shared/forms';
-import { useNewRecordId } from '../../../shared/hooks/useNewRecordId';
+import { useRecordCreation } from '../../../shared/hooks/useRecordCreation';
 import { t } from '../../../shared/i18n';
 import { type RouteParams, useAppNavigation } from '../../../shared/navigation/routes';
 import { useSession } from '../../../shared/session/SessionContext';
@@ -33,7 +33,7 @@ export function usePlanEditorViewModel({
   const session = useSession();
   const navigation = useAppNavigation();
   const today = useAppSelector(selectToday);
-  const newId = useNewRecordId();
+  const addPlan = useRecordCreation(createPlan, updatePlan);
   const storedPlan = useRecord('plans', planId);
   const [initialPlan] = useState(storedPlan);
   const removal = usePlanRemoval();
@@ -46,7 +46,7 @@ export function usePlanEditorViewModel({
     save: values =>
       initialPlan
         ? updatePlan(session, initialPlan.id, omitUnchangedValues(values, initialPlan))
-        : createPlan(session, { ...values, id: newId }),
+        : addPlan(values, values.objectId),
     successMessage: t('plans.form.saved'),
     onSaved: navigation.goBack,
   });

@@ -1,4 +1,4 @@
-import type { Schemas } from '../../../shared/api/types';
+import type { RowOf, Schemas } from '../../../shared/api/types';
 import type { Session } from '../../../shared/session/Session';
 import { applyDeletedRecord, applySavedRecord } from '../../../shared/sync/recordActions';
 import type { PresetTable } from '../domain/presets';
@@ -6,33 +6,33 @@ import type { PresetTable } from '../domain/presets';
 export async function createRecipientGroup(
   session: Session,
   body: Schemas['RecipientGroupRequest'],
-): Promise<void> {
-  applySavedRecord(session, 'recipients', await session.api.post('/recipients', { body }));
+): Promise<RowOf<'recipients'>> {
+  return applySavedRecord(session, 'recipients', await session.api.post('/recipients', { body }));
 }
 
 export async function updateRecipientGroup(
   session: Session,
   id: string,
   body: Schemas['PatchedRecipientGroupRequest'],
-): Promise<void> {
+): Promise<RowOf<'recipients'>> {
   const group = await session.api.patch('/recipients/{id}', { path: { id }, body });
-  applySavedRecord(session, 'recipients', group);
+  return applySavedRecord(session, 'recipients', group);
 }
 
 export async function createPrinter(
   session: Session,
   body: Schemas['PrinterPresetRequest'],
-): Promise<void> {
-  applySavedRecord(session, 'printers', await session.api.post('/printers', { body }));
+): Promise<RowOf<'printers'>> {
+  return applySavedRecord(session, 'printers', await session.api.post('/printers', { body }));
 }
 
 export async function updatePrinter(
   session: Session,
   id: string,
   body: Schemas['PatchedPrinterPresetRequest'],
-): Promise<void> {
+): Promise<RowOf<'printers'>> {
   const printer = await session.api.patch('/printers/{id}', { path: { id }, body });
-  applySavedRecord(session, 'printers', printer);
+  return applySavedRecord(session, 'printers', printer);
 }
 
 export async function deletePreset(

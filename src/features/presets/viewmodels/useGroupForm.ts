@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { RowOf } from '../../../shared/api/types';
 import { type FormOf, nameRule, omitUnchangedValues, useSubmitForm } from '../../../shared/forms';
-import { useNewRecordId } from '../../../shared/hooks/useNewRecordId';
+import { useRecordCreation } from '../../../shared/hooks/useRecordCreation';
 import { t } from '../../../shared/i18n';
 import { useSession } from '../../../shared/session/SessionContext';
 import { addressListRule } from '../domain/addressList';
@@ -17,14 +17,14 @@ export function useGroupForm(
   onSaved: () => void,
 ): FormOf<typeof groupSchema> {
   const session = useSession();
-  const newId = useNewRecordId();
+  const addGroup = useRecordCreation(createRecipientGroup, updateRecipientGroup);
   return useSubmitForm({
     schema: groupSchema,
     defaultValues: { name: group?.name ?? '', addresses: group?.emails.join('\n') ?? '' },
     save: ({ name, addresses: emails }) =>
       group
         ? updateRecipientGroup(session, group.id, omitUnchangedValues({ name, emails }, group))
-        : createRecipientGroup(session, { id: newId, name, emails }),
+        : addGroup({ name, emails }),
     successMessage: t('presets.recipients.saved'),
     onSaved,
   });

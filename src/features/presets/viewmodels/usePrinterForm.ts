@@ -8,7 +8,7 @@ import {
   optionalLongTextRule,
   useSubmitForm,
 } from '../../../shared/forms';
-import { useNewRecordId } from '../../../shared/hooks/useNewRecordId';
+import { useRecordCreation } from '../../../shared/hooks/useRecordCreation';
 import { t } from '../../../shared/i18n';
 import { useSession } from '../../../shared/session/SessionContext';
 import { createPrinter, updatePrinter } from '../services/presetRequests';
@@ -21,14 +21,14 @@ export function usePrinterForm(
   onSaved: () => void,
 ): FormOf<typeof printerSchema> {
   const session = useSession();
-  const newId = useNewRecordId();
+  const addPrinter = useRecordCreation(createPrinter, updatePrinter);
   return useSubmitForm({
     schema: printerSchema,
     defaultValues: { name: printer?.name ?? '', description: printer?.description ?? '' },
     save: values =>
       printer
         ? updatePrinter(session, printer.id, omitUnchangedValues(values, printer))
-        : createPrinter(session, { ...values, id: newId }),
+        : addPrinter(values),
     successMessage: t('presets.printers.saved'),
     onSaved,
   });

@@ -1,8 +1,7 @@
 import { z } from 'zod';
 
-import { useToast } from '../../../shared/components';
 import { type FormOf, nameRule, useSubmitForm } from '../../../shared/forms';
-import { useNewRecordId } from '../../../shared/hooks/useNewRecordId';
+import { useRecordCreation } from '../../../shared/hooks/useRecordCreation';
 import { t } from '../../../shared/i18n';
 import { useSession } from '../../../shared/session/SessionContext';
 import type { Definition, ReportTemplate } from '../domain/types';
@@ -25,17 +24,16 @@ export function useTemplateNameForm({
   onClose,
 }: TemplateNameFormParams): FormOf<typeof nameSchema> {
   const session = useSession();
-  const showToast = useToast();
-  const newId = useNewRecordId();
+  const addTemplate = useRecordCreation(createTemplate, updateTemplate);
   return useSubmitForm({
     schema: nameSchema,
     defaultValues: { name: defaultName },
     save: ({ name }) =>
       'templateId' in target
         ? updateTemplate(session, target.templateId, { name })
-        : createTemplate(session, { ...target.definition, id: newId, name }),
+        : addTemplate({ ...target.definition, name }),
+    successMessage: t('reports.templates.saved'),
     onSaved: template => {
-      showToast(t('reports.templates.saved'));
       onSaved?.(template);
       onClose();
     },

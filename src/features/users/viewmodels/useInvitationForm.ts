@@ -2,10 +2,9 @@ import { z } from 'zod';
 
 import { ALL_ROLES } from '../../../shared/domain/roles';
 import { emailRule, type FormOf, optionalNameRule, useSubmitForm } from '../../../shared/forms';
-import { useNewRecordId } from '../../../shared/hooks/useNewRecordId';
+import { useRecordCreation } from '../../../shared/hooks/useRecordCreation';
 import { t } from '../../../shared/i18n';
-import { useSession } from '../../../shared/session/SessionContext';
-import { inviteUser } from '../services/userRequests';
+import { inviteUser, updateUserAccount } from '../services/userRequests';
 
 const invitationSchema = z.object({
   email: emailRule,
@@ -14,12 +13,14 @@ const invitationSchema = z.object({
 });
 
 export function useInvitationForm(onSaved: () => void): FormOf<typeof invitationSchema> {
-  const session = useSession();
-  const id = useNewRecordId();
+  // For an empty `displayName` the server has derived one from the address.
+  const addUser = useRecordCreation(inviteUser, (session, id, { displayName, role }) =>
+    updateUserAccount(session, id, { displayName: displayName || undefined, role }),
+  );
   return useSubmitForm({
     schema: invitationSchema,
     defaultValues: { email: '', displayName: '', role: 'technician' },
-    save: values => inviteUser(session, { ...values, id }),
+    save: values => addUser(values, values.email.toLowerCase()),
     successMessage: t('users.invitation.sent'),
     onSaved,
   });
