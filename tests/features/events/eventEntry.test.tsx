@@ -136,6 +136,39 @@ describe('draft', () => {
     expect(screen.getByRole('button', { name: /Alex Reed/ })).toHaveTextContent(/30 min/);
   });
 
+  it('is resumed from Home', async () => {
+    const { restartApp } = await renderFilledEntry();
+    await restartApp();
+
+    await pressButton('Resume');
+
+    expect(screen.getByLabelText('Description')).toHaveDisplayValue('Belt is worn');
+  });
+
+  it('is not offered on Home if its event was saved before a restart', async () => {
+    const { adapters, restartApp } = await renderFilledEntry();
+    const keys = await adapters.storage.getAllKeys();
+    const storedDrafts = await adapters.storage.getMany(
+      keys.filter(key => key.endsWith('/eventDrafts')),
+    );
+    await pressButton('Save event');
+    await adapters.storage.setMany(storedDrafts);
+
+    await restartApp();
+
+    expect(screen.queryByRole('button', { name: 'Resume' })).toBeNull();
+  });
+
+  it('counts as unsent work at sign-out', async () => {
+    const { restartApp } = await renderFilledEntry();
+    await restartApp();
+    await pressButton('Settings');
+
+    await pressButton('Sign out');
+
+    expect(screen.getByText('You have unsent work')).toBeOnTheScreen();
+  });
+
   it('survives another event being recorded from an order', async () => {
     const { restartApp } = await renderFilledEntry();
     await restartApp();

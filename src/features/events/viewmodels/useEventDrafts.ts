@@ -2,12 +2,13 @@ import { type Action, useAction } from '../../../shared/hooks/useAction';
 import { useLocalValue } from '../../../shared/hooks/useLocalValue';
 import { useSession } from '../../../shared/session/SessionContext';
 import { useAppSelector } from '../../../shared/store/hooks';
-import type { LocalValueDefinition } from '../../../shared/store/localValues';
-import { selectEvents } from '../../../shared/store/selectors/events';
+import {
+  EVENT_DRAFTS,
+  omitSavedDrafts,
+  selectEvents,
+} from '../../../shared/store/selectors/events';
 import { removeUploadsOfParents } from '../../../shared/uploads/uploadActions';
 import type { EventDraft } from '../domain/eventForm';
-
-const STORED_DRAFTS: LocalValueDefinition<EventDraft[]> = { name: 'eventDrafts', defaultValue: [] };
 
 interface EventDrafts {
   /** The most recently edited comes first. */
@@ -21,10 +22,8 @@ interface EventDrafts {
 /** Each entry has its own draft, so beginning another event never overwrites one. */
 export function useEventDrafts(): EventDrafts {
   const session = useSession();
-  const [storedDrafts, setStoredDrafts] = useLocalValue(STORED_DRAFTS);
-  const events = useAppSelector(selectEvents);
-  // The app can be killed after enqueueing an event and before removing its draft.
-  const drafts = storedDrafts.filter(draft => !events.has(draft.id));
+  const [storedDrafts, setStoredDrafts] = useLocalValue<readonly EventDraft[]>(EVENT_DRAFTS);
+  const drafts = omitSavedDrafts(storedDrafts, useAppSelector(selectEvents));
 
   function omitDraft(id: string): EventDraft[] {
     return drafts.filter(draft => draft.id !== id);

@@ -46,7 +46,7 @@ function NextOrder({ order }: { order: WorkOrder | undefined }): ReactElement {
 }
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
-  const { isReplicaComplete, isAdmin, rejectedCount, nextOrder } = useHomeViewModel();
+  const { isReplicaComplete, isAdmin, rejectedCount, draftCount, nextOrder } = useHomeViewModel();
   const refresh = useSyncRefresh();
   return (
     <Screen>
@@ -58,6 +58,17 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
             tone="danger"
             message={t('home.notSaved', { count: rejectedCount })}
             action={{ label: t('home.review'), onPress: () => navigation.navigate('Sync') }}
+          />
+        )}
+        {draftCount > 0 && (
+          <Banner
+            tone="warning"
+            icon="file-edit-outline"
+            message={t('home.drafts', { count: draftCount })}
+            action={{
+              label: t('home.resumeDraft'),
+              onPress: () => navigation.navigate('EventEntry'),
+            }}
           />
         )}
         <FirstSyncProgress />

@@ -1,6 +1,7 @@
 import type { WorkOrder } from '../../../shared/api/types';
 import { useGenerationOnFocus } from '../../../shared/hooks/useGenerationOnFocus';
 import { useAppSelector } from '../../../shared/store/hooks';
+import { selectEventDraftCount } from '../../../shared/store/selectors/events';
 import { selectIsAdmin, selectIsReplicaComplete } from '../../../shared/store/selectors/session';
 import { selectRejectedCount } from '../../../shared/store/selectors/unsentWork';
 import { selectNextOrder } from './homeSelectors';
@@ -9,6 +10,7 @@ interface HomeViewModel {
   isReplicaComplete: boolean;
   isAdmin: boolean;
   rejectedCount: number;
+  draftCount: number;
   nextOrder: WorkOrder | undefined;
 }
 
@@ -18,6 +20,7 @@ export function useHomeViewModel(): HomeViewModel {
     isReplicaComplete: useAppSelector(selectIsReplicaComplete),
     isAdmin: useAppSelector(selectIsAdmin),
     rejectedCount: useAppSelector(selectRejectedCount),
+    draftCount: useAppSelector(selectEventDraftCount),
     nextOrder: useAppSelector(selectNextOrder),
   };
 }

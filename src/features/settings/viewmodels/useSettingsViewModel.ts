@@ -6,6 +6,7 @@ import { t } from '../../../shared/i18n';
 import { useSession, useSessionControls } from '../../../shared/session/SessionContext';
 import { type DeviceSettings, useDeviceSettings } from '../../../shared/settings/deviceSettings';
 import { useAppSelector } from '../../../shared/store/hooks';
+import { selectEventDraftCount } from '../../../shared/store/selectors/events';
 import { selectCurrentUser, selectOrganisation } from '../../../shared/store/selectors/session';
 import {
   selectRejectedCount,
@@ -25,7 +26,7 @@ interface SettingsViewModel {
 }
 
 function selectUnsentCount(state: RootState): number {
-  return selectWaitingCount(state) + selectRejectedCount(state);
+  return selectWaitingCount(state) + selectRejectedCount(state) + selectEventDraftCount(state);
 }
 
 export function useSettingsViewModel(): SettingsViewModel {

@@ -19,6 +19,9 @@ export const home = {
   notSaved_one: '1 entry was not saved.',
   notSaved_other: '{{count}} entries were not saved.',
   review: 'Review',
+  drafts_one: '1 event is still a draft.',
+  drafts_other: '{{count}} events are still drafts.',
+  resumeDraft: 'Resume',
   upNext: 'Up next',
   nothingNext: {
     title: 'Nothing to do right now',
