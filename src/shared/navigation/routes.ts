@@ -50,6 +50,8 @@ export type RouteParams = {
         type?: EventType;
         description?: string;
         hasFollowUp?: boolean;
+        /** The event replaces the rejection of this operation, and takes its id. */
+        rejectedOperationId?: string;
       }
     | undefined;
   EventDetail: { eventId: string };

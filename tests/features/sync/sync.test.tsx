@@ -230,6 +230,16 @@ describe('not saved', () => {
       'Step on order #31 · Check oil level · Not OK · Too low',
     );
   });
+
+  it('is replaced by the event that records it', async () => {
+    await renderSyncScreen([STEP_CHANGE], rejectOperations({ code: 'order_done' }));
+    await pressButton('Record as event');
+
+    await pressButton('Save event');
+
+    expect(screen.getByText('Other on Screw compressor')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Record as event' })).toBeNull();
+  });
 });
 
 describe('conflict', () => {

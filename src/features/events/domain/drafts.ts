@@ -8,7 +8,7 @@ export type EventPreset = RouteParams['EventEntry'];
 
 export function createDraft(preset: EventPreset, today: string): EventDraft {
   return {
-    id: createUuid(),
+    id: preset?.rejectedOperationId ?? createUuid(),
     objectId: preset?.objectId ?? null,
     workOrderId: preset?.workOrderId ?? null,
     type: preset?.type ?? 'fault',
@@ -41,7 +41,7 @@ export function createDraftFromOperation(
 
 /**
  * Returns the first of `drafts` that was begun for the object and order of `preset`. A preset with
- * a description is a new finding, so it resumes nothing.
+ * a description is a new finding, so it resumes only the draft of its own rejection.
  */
 export function findResumableDraft(
   drafts: readonly EventDraft[],
@@ -53,5 +53,5 @@ export function findResumableDraft(
   const { objectId, workOrderId = null, description } = preset;
   return description === undefined
     ? drafts.find(draft => draft.objectId === objectId && draft.workOrderId === workOrderId)
-    : undefined;
+    : drafts.find(draft => draft.id === preset.rejectedOperationId);
 }

@@ -8,6 +8,7 @@ import { useAppNavigation } from '../../../shared/navigation/routes';
 import { useSession } from '../../../shared/session/SessionContext';
 import { useRecord } from '../../../shared/store/hooks';
 import { enqueueOperations } from '../../../shared/sync/queueActions';
+import { discardRejection, selectRejections } from '../../../shared/sync/rejections';
 import {
   buildEventOperations,
   type EventForm,
@@ -46,13 +47,21 @@ export function useEventEntryViewModel(openedDraft: OpenedDraft): EventEntryView
     }
   }
 
+  async function saveEvent(values: EventValues): Promise<EventValues> {
+    await enqueueOperations(session, buildEventOperations(values));
+    const replacedRejection = selectRejections(session.store.getState()).find(
+      ({ cause }) => cause.operation.id === values.id,
+    );
+    if (replacedRejection) {
+      await discardRejection(session, replacedRejection);
+    }
+    return values;
+  }
+
   const form = useSubmitForm({
     schema: eventSchema,
     defaultValues: initialDraft,
-    save: async values => {
-      await enqueueOperations(session, buildEventOperations(values));
-      return values;
-    },
+    save: saveEvent,
     successMessage: t('events.form.saved'),
     onSaved: values => {
       removeDraft(values.id);

@@ -79,7 +79,13 @@ export function useRejectionViewModel(
       .map(entry => describeOperation(session.store.getState(), entry.operation))
       .map(({ title, content, details }) => joinDetails(title, content, details))
       .join('\n');
-    navigation.navigate('EventEntry', { objectId, workOrderId: id, type: 'other', description });
+    navigation.navigate('EventEntry', {
+      objectId,
+      workOrderId: id,
+      type: 'other',
+      description,
+      rejectedOperationId: operation.id,
+    });
   }
 
   function getRecoveryButton(): ButtonProps {
