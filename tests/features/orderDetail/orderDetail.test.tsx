@@ -129,6 +129,51 @@ describe('checklist', () => {
     expect(screen.getByText(/12 bar is 2 above the upper limit/)).toBeOnTheScreen();
   });
 
+  it('saves a reading that was typed before its step was marked Not OK', async () => {
+    const { readQueuedOperations } = await renderOrder({
+      status: 'in_progress',
+      stepResults: [PRESSURE_STEP],
+    });
+    await fillField('Reading: Outlet pressure', '8');
+    await pressButton('Note and result: Outlet pressure');
+    await pressControl('radio', 'Not OK');
+    await fillField('Note', 'Needle sticks');
+    await pressButton('Save');
+    await pressButton('Not now');
+
+    await pressButton('Save reading: Outlet pressure');
+
+    expect(await readQueuedOperations()).toMatchObject([
+      { type: 'order.step', payload: { outcome: 'not_ok' } },
+      { type: 'resource.create', payload: { measuredValue: '8' } },
+    ]);
+  });
+
+  it('hides the input of a saved reading', async () => {
+    await renderOrder({ stepResults: [PRESSURE_STEP] });
+    await fillField('Reading: Outlet pressure', '8,50');
+
+    await pressButton('Save reading: Outlet pressure');
+
+    expect(screen.queryByLabelText('Reading: Outlet pressure')).toBeNull();
+  });
+
+  it('corrects the reading of a step instead of adding a second one', async () => {
+    const { readQueuedOperations } = await renderOrder({ stepResults: [PRESSURE_STEP] });
+    await fillField('Reading: Outlet pressure', '8');
+    await pressButton('Save reading: Outlet pressure');
+    await pressControl('checkbox', 'Outlet pressure');
+    await fillField('Reading: Outlet pressure', '9');
+
+    await pressButton('Save reading: Outlet pressure');
+
+    const operations = await readQueuedOperations();
+    expect(operations.filter(({ type }) => type.startsWith('resource.'))).toMatchObject([
+      { type: 'resource.create' },
+      { type: 'resource.update', payload: { measuredValue: '9' } },
+    ]);
+  });
+
   it('asks before leaving a typed reading unsaved', async () => {
     await renderOrder({ stepResults: [PRESSURE_STEP] });
     await fillField('Reading: Outlet pressure', '8');

@@ -1,4 +1,3 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, type Ref, useState } from 'react';
 import { StyleSheet, type TextInput, View } from 'react-native';
 
@@ -14,26 +13,24 @@ import {
   useFieldStyles,
 } from '../../../shared/components';
 import { InstrumentField } from '../../../shared/components/resources';
-import { useDiscardConfirmation } from '../../../shared/forms';
+import { useLeaveConfirmation } from '../../../shared/forms';
 import { t } from '../../../shared/i18n';
-import { useAppNavigation } from '../../../shared/navigation/routes';
 import { spacing } from '../../../shared/theme';
 import { type ReadingParams, useReadingViewModel } from '../viewmodels/useReadingViewModel';
 
-/** Takes the value of a measurement step inside its checklist row. */
+/** Takes the value of a measurement step in its row. For a marked step it shows only unsaved text. */
 export function ReadingInput({
   ref,
   ...params
-}: ReadingParams & { ref: Ref<TextInput> }): ReactElement {
+}: ReadingParams & { ref: Ref<TextInput> }): ReactElement | null {
   const fieldStyles = useFieldStyles();
-  const navigation = useAppNavigation();
-  const confirmDiscard = useDiscardConfirmation();
   const { valueField, instrumentField, hasUnsavedValue, save } = useReadingViewModel(params);
-  const [isInstrumentShown, setIsInstrumentShown] = useState(instrumentField.value !== null);
-  usePreventRemove(hasUnsavedValue, ({ data }) =>
-    confirmDiscard(() => navigation.dispatch(data.action)),
-  );
-  const { text: step, measurement } = params.step;
+  const [isInstrumentRequested, setIsInstrumentRequested] = useState(false);
+  useLeaveConfirmation(hasUnsavedValue);
+  const { text: step, measurement, done } = params.step;
+  if (done && !hasUnsavedValue) {
+    return null;
+  }
   return (
     <Column gap="sm" style={styles.container}>
       <Row>
@@ -58,12 +55,12 @@ export function ReadingInput({
         />
       </Row>
       <FieldError message={valueField.error} />
-      {isInstrumentShown ? (
+      {isInstrumentRequested || instrumentField.value !== null ? (
         <InstrumentField {...instrumentField} />
       ) : (
         <TextButton
           label={t('orderDetail.checklist.addInstrument')}
-          onPress={() => setIsInstrumentShown(true)}
+          onPress={() => setIsInstrumentRequested(true)}
         />
       )}
     </Column>

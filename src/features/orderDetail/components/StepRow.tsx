@@ -84,7 +84,8 @@ export const StepRow = memo(function StepRow({ isReadOnly, ...params }: Props): 
   const toggleStep = useAction(() =>
     changeStep(session, orderId, { stepId: step.id, outcome: step.done ? null : 'ok' }),
   );
-  const needsReading = step.measurement !== null && !step.done && !isReadOnly;
+  const acceptsReading = step.measurement !== null && !isReadOnly;
+  const needsReading = acceptsReading && !step.done;
 
   const details = joinDetails(
     step.outcome !== null &&
@@ -127,7 +128,7 @@ export const StepRow = memo(function StepRow({ isReadOnly, ...params }: Props): 
           />
         )}
       </Row>
-      {needsReading && <ReadingInput ref={inputRef} {...params} storedResource={reading} />}
+      {acceptsReading && <ReadingInput ref={inputRef} {...params} storedResource={reading} />}
       {isSheetOpen && <StepSheet {...params} onClose={() => setIsSheetOpen(false)} />}
     </>
   );

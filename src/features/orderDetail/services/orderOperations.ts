@@ -47,7 +47,7 @@ export function changeStep(
   ]);
 }
 
-/** Stores the reading as a measurement resource, and marks its step. */
+/** Stores the reading as a measurement resource, and marks its step OK if it has no outcome. */
 export function recordStepReading(
   session: Session,
   orderId: string,
@@ -75,10 +75,16 @@ export function recordStepReading(
           ...values,
         },
       };
-  return enqueueChecklistWork(session, orderId, [
-    resourceDraft,
-    { ...target, type: 'order.step', payload: { stepId: step.id, outcome: 'ok' } },
-  ]);
+  const stepDraft: OperationDraft = {
+    ...target,
+    type: 'order.step',
+    payload: { stepId: step.id, outcome: 'ok' },
+  };
+  return enqueueChecklistWork(
+    session,
+    orderId,
+    step.done ? [resourceDraft] : [resourceDraft, stepDraft],
+  );
 }
 
 export function setOrderCodes(

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import type { Resource } from '../../../shared/api/types';
 import type { FieldBinding } from '../../../shared/components';
 import { describeLimitFault, useFaultOffer } from '../../../shared/components/resources';
-import { formatDecimal, isOutOfLimit, parseDecimal } from '../../../shared/domain/decimals';
+import { formatOptionalDecimal, isOutOfLimit, parseDecimal } from '../../../shared/domain/decimals';
 import { type Action, useAction } from '../../../shared/hooks/useAction';
 import { t } from '../../../shared/i18n';
 import { useSession } from '../../../shared/session/SessionContext';
@@ -29,11 +29,12 @@ export function useReadingViewModel({
 }: ReadingParams): ReadingViewModel {
   const session = useSession();
   const { offerFaultEntry } = useFaultOffer();
-  const storedText = storedResource?.measuredValue
-    ? formatDecimal(storedResource.measuredValue)
-    : '';
-  const [text, setText] = useState(storedText);
-  const [toolObjectId, setToolObjectId] = useState(storedResource?.toolObjectId ?? null);
+  const storedInput = {
+    text: formatOptionalDecimal(storedResource?.measuredValue),
+    toolObjectId: storedResource?.toolObjectId ?? null,
+  };
+  const [edits, setEdits] = useState<Partial<typeof storedInput>>({});
+  const { text, toolObjectId } = { ...storedInput, ...edits };
   const [wasRefused, setWasRefused] = useState(false);
   const measuredValue = parseDecimal(text);
 
@@ -47,6 +48,7 @@ export function useReadingViewModel({
       toolObjectId,
       storedResource,
     });
+    setEdits({});
     if (step.measurement && isOutOfLimit(measuredValue, step.measurement)) {
       const description = describeLimitFault({
         ...step.measurement,
@@ -59,9 +61,12 @@ export function useReadingViewModel({
 
   const error = wasRefused && measuredValue === null ? t('forms.invalidDecimal') : undefined;
   return {
-    valueField: { value: text, onChange: setText, error },
-    instrumentField: { value: toolObjectId, onChange: setToolObjectId },
-    hasUnsavedValue: text !== storedText,
+    valueField: { value: text, onChange: value => setEdits({ ...edits, text: value }), error },
+    instrumentField: {
+      value: toolObjectId,
+      onChange: value => setEdits({ ...edits, toolObjectId: value }),
+    },
+    hasUnsavedValue: text !== storedInput.text,
     save,
   };
 }
