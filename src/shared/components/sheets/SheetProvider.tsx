@@ -1,5 +1,12 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { createContext, type ReactElement, type ReactNode, useCallback, useState } from 'react';
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useEffect,
+  useState,
+} from 'react';
 
 import { useRequiredContext } from '../../hooks/useRequiredContext';
 import { t } from '../../i18n';
@@ -32,6 +39,9 @@ export function SheetProvider({ children }: { children: ReactNode }): ReactEleme
     nextQuestion => new Promise(resolve => setQuestion({ ...nextQuestion, resolve })),
     [],
   );
+
+  // A question that another one replaces counts as declined, so that its caller does not hang.
+  useEffect(() => () => question?.resolve(false), [question]);
 
   function answerQuestion(isConfirmed: boolean): void {
     setQuestion(null);
