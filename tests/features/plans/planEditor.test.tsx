@@ -110,6 +110,16 @@ describe('saving', () => {
     expect(screen.queryByText('Check the marked fields.')).toBeNull();
   });
 
+  it("shows the server's message for the object although that field is hidden", async () => {
+    const { handlers } = await renderEditor();
+    const fields = { objectId: ['This record does not exist or was deleted.'] };
+    handlers['patch /plans/{id}'] = () => Promise.reject(buildApiError(422, 'invalid', '', fields));
+
+    await pressButton('Save plan');
+
+    expect(screen.getByText('This record does not exist or was deleted.')).toBeOnTheScreen();
+  });
+
   it('saves the schedule basis', async () => {
     const { savePlan } = await renderEditor();
 

@@ -3,6 +3,7 @@ import { ScrollViewContainer } from 'react-native-reorderable-list';
 
 import {
   Card,
+  FieldError,
   IconButton,
   MissingRecordScreen,
   RowCard,
@@ -48,13 +49,17 @@ export function PlanEditorScreen({ route }: ScreenProps<'PlanEditor'>): ReactEle
       }
     >
       <Card>
-        {!planId && !objectId && (
-          <BoundField
-            form={form}
-            name="objectId"
-            render={field => <ObjectField {...field} label={t('records.object')} />}
-          />
-        )}
+        <BoundField
+          form={form}
+          name="objectId"
+          render={field =>
+            planId || objectId ? (
+              <FieldError message={field.error} />
+            ) : (
+              <ObjectField {...field} label={t('records.object')} />
+            )
+          }
+        />
         <BoundTextField form={form} name="title" label={t('plans.form.title')} />
         <BoundField
           form={form}
