@@ -55,3 +55,20 @@ export function memoizeByRecord<Row extends object, Value>(
     return value;
   };
 }
+
+/** Returns `roots` and their descendants in pre-order. It does not recurse, so any depth works. */
+export function listDepthFirst<Node extends object>(
+  roots: readonly Node[],
+  getChildren: (node: Node) => readonly Node[],
+): Node[] {
+  const nodes: Node[] = [];
+  const stack = [...roots].reverse();
+  for (let node = stack.pop(); node; node = stack.pop()) {
+    nodes.push(node);
+    const children = getChildren(node);
+    if (children.length > 0) {
+      stack.push(...children.slice().reverse());
+    }
+  }
+  return nodes;
+}

@@ -23,9 +23,24 @@ export function formatOptionalDecimal(value: string | null | undefined): string 
   return value ? formatDecimal(value) : '';
 }
 
-export function isOutOfLimit(value: string, { lowerLimit, upperLimit }: Limits): boolean {
-  return (
-    (lowerLimit !== null && Big(value).lt(lowerLimit)) ||
-    (upperLimit !== null && Big(value).gt(upperLimit))
-  );
+export interface LimitViolation {
+  direction: 'above' | 'below';
+  difference: string;
+}
+
+export function getLimitViolation(
+  value: string,
+  { lowerLimit, upperLimit }: Limits,
+): LimitViolation | null {
+  if (upperLimit !== null && Big(value).gt(upperLimit)) {
+    return { direction: 'above', difference: Big(value).minus(upperLimit).toFixed() };
+  }
+  if (lowerLimit !== null && Big(value).lt(lowerLimit)) {
+    return { direction: 'below', difference: Big(lowerLimit).minus(value).toFixed() };
+  }
+  return null;
+}
+
+export function isOutOfLimit(value: string, limits: Limits): boolean {
+  return getLimitViolation(value, limits) !== null;
 }

@@ -1,4 +1,4 @@
-import type { MaintenanceObject, Resource } from '../api/types';
+import type { MaintenanceObject, ObjectType, Resource } from '../api/types';
 import { memoizeByRecord } from './collections';
 import { getNaturalSortKey, normalizeSearchText } from './text';
 
@@ -45,4 +45,8 @@ export function getCalibrationState(object: MaintenanceObject, day: string): Cal
     return object.calibrationResult;
   }
   return object.calibratedUntil !== null && day <= object.calibratedUntil ? 'valid' : 'overdue';
+}
+
+export function isToolType(type: ObjectType | undefined): boolean {
+  return type === 'tool' || type === 'measuring_instrument';
 }

@@ -36,3 +36,8 @@ export function compareByDueDate(first: WorkOrder, second: WorkOrder): number {
     compareValues(first.number ?? Infinity, second.number ?? Infinity)
   );
 }
+
+/** Returns the instant of completion or cancellation, or null for an unfinished order. */
+export function getClosingInstant(order: WorkOrder): string | null {
+  return order.completedAt ?? order.cancelledAt;
+}

@@ -1,5 +1,3 @@
-import Big from 'big.js';
-
 import type { Resource } from '../api/types';
 import { sortBy } from './collections';
 import type { Limits } from './decimals';
@@ -7,24 +5,6 @@ import { normalizeSearchText } from './text';
 
 export type Reading = Pick<Resource, 'measuredValue' | 'unit' | 'lowerLimit' | 'upperLimit'>;
 export type Measurement = Reading & Pick<Resource, 'measurementName'>;
-
-export interface LimitViolation {
-  direction: 'above' | 'below';
-  difference: string;
-}
-
-export function getLimitViolation(
-  value: string,
-  { lowerLimit, upperLimit }: Limits,
-): LimitViolation | null {
-  if (upperLimit !== null && Big(value).gt(upperLimit)) {
-    return { direction: 'above', difference: Big(value).minus(upperLimit).toFixed() };
-  }
-  if (lowerLimit !== null && Big(value).lt(lowerLimit)) {
-    return { direction: 'below', difference: Big(lowerLimit).minus(value).toFixed() };
-  }
-  return null;
-}
 
 /** Positions along the gauge, from 0 to 100. */
 export interface GaugeLayout {

@@ -1,9 +1,6 @@
 import { buildResource } from '../../../dev/fakeApi/records';
-import {
-  computeGaugeLayout,
-  getLimitViolation,
-  listRecentParts,
-} from '../../../src/shared/domain/resources';
+import { getLimitViolation } from '../../../src/shared/domain/decimals';
+import { computeGaugeLayout, listRecentParts } from '../../../src/shared/domain/resources';
 
 it.each([
   ['10', null],

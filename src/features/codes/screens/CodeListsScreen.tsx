@@ -16,12 +16,13 @@ import {
   SegmentedControl,
   Toolbar,
 } from '../../../shared/components';
+import { CODE_LISTS } from '../../../shared/components/records/options';
 import { t } from '../../../shared/i18n';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { CodeFormSheet } from '../components/CodeFormSheet';
 import { useCodeListsViewModel } from '../viewmodels/useCodeListsViewModel';
 
-const LIST_OPTIONS = (['fault', 'cause', 'feedback'] as const).map(value => ({
+const LIST_OPTIONS = CODE_LISTS.map(value => ({
   value,
   label: t(`records.codeLists.${value}`),
 }));

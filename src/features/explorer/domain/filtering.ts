@@ -1,8 +1,8 @@
 import type { Schemas } from '../../../shared/api/types';
 import { addCalendarDays } from '../../../shared/domain/dates';
 import { getCalibrationState } from '../../../shared/domain/objects';
+import type { NextDueDates } from '../../../shared/domain/plans';
 import { filterBySearch } from '../../../shared/domain/text';
-import type { NextDueDates } from './dueWork';
 import { isNodeInSubtree, type ObjectNode } from './tree';
 
 export type ObjectFilter = Schemas['SelectionFilter'];

@@ -1,8 +1,8 @@
 import type { MaintenanceObject, RowOf } from '../../../shared/api/types';
 import { groupBy, memoizeByRecord } from '../../../shared/domain/collections';
 import { getObjectNameKey } from '../../../shared/domain/objects';
+import type { NextDueDates } from '../../../shared/domain/plans';
 import { getNaturalSortKey } from '../../../shared/domain/text';
-import type { NextDueDates } from './dueWork';
 import type { ObjectNode } from './tree';
 
 export const SORT_FIELDS = ['name', 'code', 'type', 'nextDue', 'lastEvent'] as const;

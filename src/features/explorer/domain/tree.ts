@@ -1,6 +1,6 @@
 /** Nodes are built once for each objects table, so filtering and expanding need no lookup by id. */
 import type { MaintenanceObject } from '../../../shared/api/types';
-import { groupBy } from '../../../shared/domain/collections';
+import { EMPTY_LIST, groupBy, listDepthFirst } from '../../../shared/domain/collections';
 import { getObjectSearchText } from '../../../shared/domain/objects';
 
 export interface ObjectNode {
@@ -27,31 +27,26 @@ export interface FilteredTree {
 /** Omits an object that no root leads to, which is the case until a pull delivers its ancestors. */
 export function buildNodes(objects: Iterable<MaintenanceObject>): ObjectNode[] {
   const objectsByParentId = groupBy(objects, object => object.parentId);
-  const nodes: ObjectNode[] = [];
-  const stack: ObjectNode[] = [];
 
-  function pushChildren(parent: ObjectNode | null, depth: number): void {
-    objectsByParentId
+  function buildChildren(parent: ObjectNode | null): readonly ObjectNode[] {
+    const children = objectsByParentId
       .get(parent?.id ?? null)
-      ?.forEach(object =>
-        stack.push({
-          id: object.id,
-          object,
-          parent,
-          depth,
-          searchText: getObjectSearchText(object),
-          index: 0,
-          subtreeSize: 1,
-        }),
-      );
+      ?.map(object => ({
+        id: object.id,
+        object,
+        parent,
+        depth: parent ? parent.depth + 1 : 0,
+        searchText: getObjectSearchText(object),
+        index: 0,
+        subtreeSize: 1,
+      }));
+    return children ?? EMPTY_LIST;
   }
 
-  pushChildren(null, 0);
-  for (let node = stack.pop(); node; node = stack.pop()) {
-    node.index = nodes.length;
-    nodes.push(node);
-    pushChildren(node, node.depth + 1);
-  }
+  const nodes = listDepthFirst(buildChildren(null), buildChildren);
+  nodes.forEach((node, index) => {
+    node.index = index;
+  });
   // In reverse pre-order, every node comes before its parent.
   for (const { parent, subtreeSize } of nodes.reverse()) {
     if (parent) {
@@ -90,13 +85,7 @@ export function buildFilteredTree(
 
 /** Returns the visible nodes in depth-first order. It never visits a collapsed subtree. */
 export function flattenTree(tree: FilteredTree, isExpanded: (id: string) => boolean): ObjectNode[] {
-  const nodes: ObjectNode[] = [];
-  const stack = tree.getVisibleChildren(null).reverse();
-  for (let node = stack.pop(); node; node = stack.pop()) {
-    nodes.push(node);
-    if (node.subtreeSize > 1 && isExpanded(node.id)) {
-      stack.push(...tree.getVisibleChildren(node.id).reverse());
-    }
-  }
-  return nodes;
+  return listDepthFirst(tree.getVisibleChildren(null), node =>
+    node.subtreeSize > 1 && isExpanded(node.id) ? tree.getVisibleChildren(node.id) : EMPTY_LIST,
+  );
 }

@@ -4,25 +4,16 @@ import { createSelector } from '@reduxjs/toolkit';
 import { groupBy, sortBy } from '../../../shared/domain/collections';
 import { getNaturalSortKey } from '../../../shared/domain/text';
 import { selectObjects } from '../../../shared/store/selectors/objects';
-import {
-  selectDueOrders,
-  selectOverdueOrders,
-  selectUnfinishedOrders,
-} from '../../../shared/store/selectors/orders';
-import { selectPlans } from '../../../shared/store/selectors/plans';
+import { selectDueOrders, selectOverdueOrders } from '../../../shared/store/selectors/orders';
+import { selectNextDueDates } from '../../../shared/store/selectors/plans';
 import { selectToday } from '../../../shared/store/selectors/session';
 import type { RootState } from '../../../shared/store/store';
-import { computeNextDueDates, countOrdersBySubtree } from '../domain/dueWork';
+import { countOrdersBySubtree } from '../domain/dueWork';
 import { filterNodes, type ObjectFilter } from '../domain/filtering';
 import { buildSortGroups, flattenSortGroups, type ObjectSort, parseSort } from '../domain/sorting';
 import { buildFilteredTree, buildNodes } from '../domain/tree';
 
 export const selectObjectCount = (state: RootState): number => selectObjects(state).size;
-
-export const selectNextDueDates = createSelector(
-  [selectObjects, selectPlans, selectUnfinishedOrders],
-  computeNextDueDates,
-);
 
 export const selectOverdueCounts = createSelector(
   [selectObjects, selectOverdueOrders],

@@ -9,6 +9,7 @@ import {
   selectUnassignedOrders,
   selectUnfinishedOrders,
 } from '../../../shared/store/selectors/orders';
+import { selectPlans } from '../../../shared/store/selectors/plans';
 import { selectConflictedEntries } from '../../../shared/store/selectors/queue';
 import {
   selectCanPlan,
@@ -74,7 +75,7 @@ export const selectVisibleMenu = createSelector([selectCurrentUser], user =>
 );
 
 const selectActivePlanCount = createSelector(
-  [(state: RootState) => state.replica.tables.plans],
+  [selectPlans],
   plans => [...plans.values()].filter(plan => plan.active).length,
 );
 

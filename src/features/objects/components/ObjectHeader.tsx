@@ -15,12 +15,9 @@ import { CalibrationPill, ObjectStatusPill } from '../../../shared/components/re
 import { t } from '../../../shared/i18n';
 import { formatDay, formatInstant } from '../../../shared/i18n/formatDates';
 import { useAppSelector } from '../../../shared/store/hooks';
+import { selectNextDueDates } from '../../../shared/store/selectors/plans';
 import { selectToday } from '../../../shared/store/selectors/session';
-import {
-  selectLastEventAt,
-  selectLocationPath,
-  selectNextDueDate,
-} from '../viewmodels/objectSelectors';
+import { selectLastEventAt, selectLocationPath } from '../viewmodels/objectSelectors';
 
 function formatNextDue(dueDate: string, today: string): string {
   const date = formatDay(dueDate, today);
@@ -48,7 +45,7 @@ interface Props {
 export function ObjectHeader({ object, onOpenMenu }: Props): ReactElement {
   const today = useAppSelector(selectToday);
   const locationPath = useAppSelector(state => selectLocationPath(state, object));
-  const nextDueDate = useAppSelector(state => selectNextDueDate(state, object));
+  const nextDueDate = useAppSelector(state => selectNextDueDates(state).get(object.id));
   const lastEventAt = useAppSelector(state => selectLastEventAt(state, object));
   return (
     <GradientHeader

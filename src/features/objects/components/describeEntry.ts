@@ -6,6 +6,7 @@ import {
   EVENT_TYPE_APPEARANCES,
   ORDER_STATUS_TONES,
 } from '../../../shared/components/records/appearance';
+import { getClosingInstant } from '../../../shared/domain/orders';
 import { getFirstName } from '../../../shared/domain/text';
 import { t } from '../../../shared/i18n';
 import { formatDay, formatInstant } from '../../../shared/i18n/formatDates';
@@ -41,7 +42,7 @@ function formatEntryTime(instant: string): string {
 
 function describeOrder(order: WorkOrder, users: UsersById): EntryDescription {
   const status = t(`records.orderStatuses.${order.status}`);
-  const closedAt = order.completedAt ?? order.cancelledAt;
+  const closedAt = getClosingInstant(order);
   const progress = closedAt
     ? joinDetails(
         `${status} ${formatDay(closedAt)}`,

@@ -1,5 +1,6 @@
 import type { Event, RowOf, Schemas, WorkOrder } from '../../../shared/api/types';
 import { compareValues } from '../../../shared/domain/collections';
+import { getClosingInstant } from '../../../shared/domain/orders';
 
 type ServerEntry = Schemas['HistoryEntry'];
 
@@ -22,7 +23,7 @@ export interface TimelineItem {
 }
 
 export function buildOrderEntry(record: WorkOrder): HistoryEntry {
-  const at = record.completedAt ?? record.cancelledAt ?? record.createdAt;
+  const at = getClosingInstant(record) ?? record.createdAt;
   return { id: record.id, type: 'order', at, record };
 }
 

@@ -3,7 +3,6 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { MaintenanceObject } from '../../../shared/api/types';
 import { sortBy } from '../../../shared/domain/collections';
 import { getAncestors, getObjectNameKey } from '../../../shared/domain/objects';
-import { isUnfinished } from '../../../shared/domain/orders';
 import { formatPath } from '../../../shared/i18n/formatRecords';
 import { HISTORY_WINDOW_MS } from '../../../shared/store/persistence/replicaStorage';
 import { selectEvents } from '../../../shared/store/selectors/events';
@@ -55,14 +54,6 @@ export const selectStoredEntries = createSelector(
     ...changes.map(buildChangeEntry),
   ],
 );
-
-export function selectNextDueDate(state: RootState, object: MaintenanceObject): string | undefined {
-  const orders = selectOrdersOfObject(state, object.id).filter(isUnfinished);
-  const plans = selectPlansOfObject(state, object.id).filter(
-    plan => plan.active && object.status !== 'retired',
-  );
-  return [...orders.map(order => order.dueDate), ...plans.map(plan => plan.nextDue)].sort()[0];
-}
 
 /** The timestamp from which the replica holds all closed orders, events and changes. */
 export const selectWindowStart = (state: RootState): number => state.status.now - HISTORY_WINDOW_MS;

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { Banner, ListRow, Pill, RowCard, Sheet } from '../../../shared/components';
-import { sortBy } from '../../../shared/domain/collections';
-import { getNaturalSortKey } from '../../../shared/domain/text';
+import { getPresetDetails } from '../../../shared/domain/presets';
 import { t } from '../../../shared/i18n';
 import { useAppSelector } from '../../../shared/store/hooks';
+import { selectPresetsByName } from '../../../shared/store/selectors/presets';
 
 interface Props {
   currentGroupId: string | null;
@@ -13,19 +13,19 @@ interface Props {
 }
 
 export function RecipientGroupSheet({ currentGroupId, onSend, onClose }: Props): ReactElement {
-  const groups = useAppSelector(state => state.replica.tables.recipients);
+  const groups = useAppSelector(state => selectPresetsByName(state, 'recipients'));
   return (
     <Sheet title={t('orderDetail.email.chooseGroup')} onClose={onClose}>
-      {groups.size === 0 ? (
+      {groups.length === 0 ? (
         <Banner message={t('orderDetail.email.noGroups')} />
       ) : (
         <RowCard>
-          {sortBy(groups.values(), group => getNaturalSortKey(group.name)).map(group => (
+          {groups.map(group => (
             <ListRow
               key={group.id}
               icon="email-fast-outline"
               title={group.name}
-              subtitle={group.emails.join(', ')}
+              subtitle={getPresetDetails(group)}
               trailing={
                 group.id === currentGroupId && <Pill label={t('orderDetail.email.preset')} />
               }

@@ -30,7 +30,8 @@ import { RecipientGroupSheet } from '../components/RecipientGroupSheet';
 import { useCompletionViewModel } from '../viewmodels/useCompletionViewModel';
 import { useEmailViewModel } from '../viewmodels/useEmailViewModel';
 
-const CODE_LISTS = ['feedback', 'fault', 'cause'] as const;
+/** Feedback comes first, because completion requires it. */
+const ORDER_CODE_LISTS = ['feedback', 'fault', 'cause'] as const;
 
 function OrderContent({ order }: { order: WorkOrder }): ReactElement {
   const completion = useCompletionViewModel(order);
@@ -76,7 +77,7 @@ function OrderContent({ order }: { order: WorkOrder }): ReactElement {
           isReadOnly={isReadOnly}
         />
         <RowCard title={t('orderDetail.codes')} icon="tag-outline">
-          {CODE_LISTS.map(list => (
+          {ORDER_CODE_LISTS.map(list => (
             <CodePickerRow
               key={list}
               list={list}

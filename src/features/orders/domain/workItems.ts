@@ -4,6 +4,7 @@ import { parseISO } from 'date-fns/parseISO';
 import type { MaintenancePlan, Schemas, WorkOrder } from '../../../shared/api/types';
 import { memoizeByRecord } from '../../../shared/domain/collections';
 import { toIsoDate } from '../../../shared/domain/dates';
+import { getClosingInstant } from '../../../shared/domain/orders';
 
 export interface ForecastEntry extends Pick<
   WorkOrder,
@@ -44,11 +45,6 @@ export function buildForecastEntries(
       plan,
     }));
   });
-}
-
-/** Returns the instant of completion or cancellation, or null for an unfinished order. */
-export function getClosingInstant(order: WorkOrder): string | null {
-  return order.completedAt ?? order.cancelledAt;
 }
 
 const getOrderDay = memoizeByRecord((order: WorkOrder) => {

@@ -2,7 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { useMemo, useState } from 'react';
 
 import { EMPTY_LIST, sortBy } from '../../../shared/domain/collections';
-import { isUnfinished } from '../../../shared/domain/orders';
+import { getClosingInstant, isUnfinished } from '../../../shared/domain/orders';
 import { useGenerationOnFocus } from '../../../shared/hooks/useGenerationOnFocus';
 import type { OrderTab } from '../../../shared/navigation/routes';
 import { useAppSelector } from '../../../shared/store/hooks';
@@ -11,7 +11,6 @@ import { selectOrders, selectUnfinishedOrders } from '../../../shared/store/sele
 import { selectCanPlan, selectDueWindow } from '../../../shared/store/selectors/session';
 import { type CalendarState, getSelectedPeriod, getVisiblePeriod } from '../domain/calendar';
 import { countActiveFilters, EMPTY_FILTER, type WorkFilter } from '../domain/workFilter';
-import { getClosingInstant } from '../domain/workItems';
 import { buildWorkList, type WorkList } from '../domain/workList';
 import { type Forecast, useForecast } from './useForecast';
 import { type OlderOrders, useOlderOrders } from './useOlderOrders';

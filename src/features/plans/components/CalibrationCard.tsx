@@ -11,6 +11,7 @@ import {
   SwitchRow,
   TextButton,
 } from '../../../shared/components';
+import { isToolType } from '../../../shared/domain/objects';
 import { BoundField } from '../../../shared/forms';
 import { t } from '../../../shared/i18n';
 import type { PlanForm } from '../domain/planForm';
@@ -22,8 +23,7 @@ interface Props {
 
 export function CalibrationCard({ form, objectType }: Props): ReactElement | null {
   const isCalibration = useWatch({ control: form.control, name: 'isCalibration' });
-  const isCalibratable = objectType === 'tool' || objectType === 'measuring_instrument';
-  if (!isCalibratable && !isCalibration) {
+  if (!isToolType(objectType) && !isCalibration) {
     return null;
   }
   return (

@@ -1,27 +1,19 @@
 import type { ReactElement } from 'react';
 
-import type { RowOf } from '../../../shared/api/types';
 import { EmptyState, type FieldBinding, PickerField, PickerRow } from '../../../shared/components';
 import { RecordPickerSheet } from '../../../shared/components/records/RecordPickerSheet';
-import { sortBy } from '../../../shared/domain/collections';
-import { getNaturalSortKey, normalizeSearchText } from '../../../shared/domain/text';
+import {
+  getPresetDetails,
+  getPresetSearchText,
+  type PresetTable,
+} from '../../../shared/domain/presets';
 import { t } from '../../../shared/i18n';
 import { useAppNavigation } from '../../../shared/navigation/routes';
 import { useAppSelector, useRecord } from '../../../shared/store/hooks';
+import { selectPresetsByName } from '../../../shared/store/selectors/presets';
 import { selectIsAdmin } from '../../../shared/store/selectors/session';
 
 const TABLE_ICONS = { recipients: 'email-outline', printers: 'printer-outline' } as const;
-
-type PresetTable = keyof typeof TABLE_ICONS;
-type Preset = RowOf<PresetTable>;
-
-function describePreset(preset: Preset): string {
-  return 'emails' in preset ? preset.emails.join(', ') : preset.description;
-}
-
-function getPresetSearchText(preset: Preset): string {
-  return normalizeSearchText(`${preset.name} ${describePreset(preset)}`);
-}
 
 function NoPresetsState({
   table,
@@ -54,7 +46,7 @@ interface Props extends FieldBinding<string | null> {
 
 /** Chooses a recipient group or a printer preset. */
 export function PresetField({ table, value, onChange, error }: Props): ReactElement {
-  const presets = useAppSelector(state => state.replica.tables[table]);
+  const presets = useAppSelector(state => selectPresetsByName(state, table));
   const chosenPreset = useRecord(table, value);
   const label = t(`plans.presets.${table}.label`);
   const isOptional = table === 'printers';
@@ -72,7 +64,7 @@ export function PresetField({ table, value, onChange, error }: Props): ReactElem
           onChange={onChange}
           onClose={closePicker}
           isClearable={isOptional}
-          items={sortBy<Preset>(presets.values(), preset => getNaturalSortKey(preset.name))}
+          items={presets}
           getSearchText={getPresetSearchText}
           emptyState={<NoPresetsState table={table} onLeave={closePicker} />}
           renderRow={(preset, selection) => (
@@ -80,7 +72,7 @@ export function PresetField({ table, value, onChange, error }: Props): ReactElem
               {...selection}
               icon={TABLE_ICONS[table]}
               title={preset.name}
-              subtitle={describePreset(preset)}
+              subtitle={getPresetDetails(preset)}
             />
           )}
         />

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { Preset, PresetTable } from '../domain/presets';
+import type { Preset, PresetTable } from '../../../shared/domain/presets';
 import { GroupSheet } from './GroupSheet';
 import { PrinterSheet } from './PrinterSheet';
 

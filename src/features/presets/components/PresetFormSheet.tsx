@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { Banner, TextButton } from '../../../shared/components';
+import type { Preset, PresetTable } from '../../../shared/domain/presets';
 import { FormSheet, type Submission } from '../../../shared/forms';
 import { t } from '../../../shared/i18n';
-import type { Preset, PresetTable } from '../domain/presets';
 import { usePresetDeletion } from '../viewmodels/usePresetDeletion';
 
 interface Props {

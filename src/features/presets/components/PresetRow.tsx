@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { type IconName, ListRow, Pill, Row, Typography } from '../../../shared/components';
+import { getPresetDetails, type Preset } from '../../../shared/domain/presets';
 import { t } from '../../../shared/i18n';
 import { spacing } from '../../../shared/theme';
-import { getPresetDetails, type Preset } from '../domain/presets';
 
 interface Props {
   preset: Preset;

@@ -14,10 +14,10 @@ import {
   SegmentedControl,
   Toolbar,
 } from '../../../shared/components';
+import type { Preset, PresetTable } from '../../../shared/domain/presets';
 import { t } from '../../../shared/i18n';
 import { PresetEditor } from '../components/PresetEditor';
 import { PresetRow } from '../components/PresetRow';
-import type { Preset, PresetTable } from '../domain/presets';
 import { usePresetsViewModel } from '../viewmodels/usePresetsViewModel';
 
 const TABLE_ICONS: Record<PresetTable, IconName> = {

@@ -1,7 +1,7 @@
 import type { RowOf, Schemas } from '../../../shared/api/types';
+import type { PresetTable } from '../../../shared/domain/presets';
 import type { Session } from '../../../shared/session/Session';
 import { applyDeletedRecord, applySavedRecord } from '../../../shared/sync/recordActions';
-import type { PresetTable } from '../domain/presets';
 
 export async function createRecipientGroup(
   session: Session,

@@ -2,10 +2,10 @@ import { useState } from 'react';
 
 import { hasErrorCode } from '../../../shared/api/ApiError';
 import { useConfirmation, useToast } from '../../../shared/components';
+import type { Preset, PresetTable } from '../../../shared/domain/presets';
 import { type Action, useAction } from '../../../shared/hooks/useAction';
 import { t } from '../../../shared/i18n';
 import { useSession } from '../../../shared/session/SessionContext';
-import type { Preset, PresetTable } from '../domain/presets';
 import { deletePreset } from '../services/presetRequests';
 
 interface PresetDeletion {

@@ -1,16 +1,13 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { useState } from 'react';
 
-import { groupBy, memoizeByRecord, sortBy } from '../../../shared/domain/collections';
-import {
-  filterBySearch,
-  getNaturalSortKey,
-  normalizeSearchText,
-} from '../../../shared/domain/text';
+import { groupBy } from '../../../shared/domain/collections';
+import { getPresetSearchText, type Preset, type PresetTable } from '../../../shared/domain/presets';
+import { filterBySearch } from '../../../shared/domain/text';
 import { useAppSelector } from '../../../shared/store/hooks';
 import { selectPlans } from '../../../shared/store/selectors/plans';
+import { selectPresetsByName } from '../../../shared/store/selectors/presets';
 import type { RootState } from '../../../shared/store/store';
-import { getPresetDetails, type Preset, type PresetTable } from '../domain/presets';
 
 interface PresetsViewModel {
   table: PresetTable;
@@ -21,15 +18,6 @@ interface PresetsViewModel {
   matchingPresets: readonly Preset[];
   getPlanCount: (preset: Preset) => number;
 }
-
-const getPresetSearchText = memoizeByRecord((preset: Preset) =>
-  normalizeSearchText(`${preset.name} ${getPresetDetails(preset)}`),
-);
-
-const selectPresetsByName = createSelector(
-  [(state: RootState, table: PresetTable) => state.replica.tables[table]],
-  presets => sortBy<Preset>(presets.values(), preset => getNaturalSortKey(preset.name)),
-);
 
 const selectPlansByPresetId = createSelector(
   [selectPlans, (_: RootState, table: PresetTable) => table],

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { useToast } from '../../../shared/components';
 import {
-  pickChangedValues,
+  buildResourceChanges,
   ResourceEntrySheet,
   type ResourceValues,
 } from '../../../shared/components/resources';
@@ -37,7 +37,7 @@ function ResourceEditSheet({
     const storedResource = resources.get(operation.recordId);
     return {
       ...operation,
-      payload: storedResource ? pickChangedValues(storedResource, values) : values,
+      payload: storedResource ? buildResourceChanges(storedResource, values) : values,
     };
   }
 

@@ -3,7 +3,12 @@ import { View } from 'react-native';
 
 import type { WorkOrder } from '../../api/types';
 import { getAncestors } from '../../domain/objects';
-import { countMarkedSteps, type DueWindow, getDueState } from '../../domain/orders';
+import {
+  countMarkedSteps,
+  type DueWindow,
+  getClosingInstant,
+  getDueState,
+} from '../../domain/orders';
 import { t } from '../../i18n';
 import { formatDay, formatDueDate } from '../../i18n/formatDates';
 import { formatOrderNumber, formatPath } from '../../i18n/formatRecords';
@@ -19,7 +24,7 @@ function describeTiming(
   order: WorkOrder,
   dueWindow: DueWindow,
 ): { text: string; tone: Tone; icon: IconName } {
-  const closedAt = order.completedAt ?? order.cancelledAt;
+  const closedAt = getClosingInstant(order);
   if (closedAt) {
     return {
       text: `${t(`records.orderStatuses.${order.status}`)} ${formatDay(closedAt, dueWindow.today)}`,

@@ -1,7 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { MaintenanceObject, MaintenancePlan } from '../../api/types';
+import type { MaintenancePlan } from '../../api/types';
+import { isGenerating } from '../../domain/plans';
 import { t } from '../../i18n';
 import { formatDay } from '../../i18n/formatDates';
 import { formatPlanSummary, joinDetails } from '../../i18n/formatRecords';
@@ -15,10 +16,6 @@ const KIND_ICONS: Record<MaintenancePlan['kind'], IconName> = {
   inspection: 'clipboard-search-outline',
   maintenance: 'wrench-clock-outline',
 };
-
-function isGenerating(plan: MaintenancePlan, object: MaintenanceObject | undefined): boolean {
-  return plan.active && object?.status !== 'retired';
-}
 
 /** The next due date of `plan`, or the reason why it generates no orders. */
 export function PlanStatusPill({ plan }: { plan: MaintenancePlan }): ReactElement {

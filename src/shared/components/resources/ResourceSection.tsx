@@ -12,7 +12,7 @@ import { enqueueOperations } from '../../sync/queueActions';
 import { useToast } from '..';
 import { describeLimitFault } from './formatResources';
 import { type ResourceActions, ResourceEditor } from './ResourceEditor';
-import { pickChangedValues } from './resourceForm';
+import { buildResourceChanges } from './resourceForm';
 import { useFaultOffer } from './useFaultOffer';
 
 interface ResourceParent extends Pick<Resource, 'parentType' | 'parentId'> {
@@ -44,7 +44,7 @@ function useQueuedResourceActions({ baseVersion, ...parent }: ResourceParent): R
         type: 'resource.update',
         recordId: resource.id,
         baseVersion: resource.version,
-        payload: pickChangedValues(resource, values),
+        payload: buildResourceChanges(resource, values),
       }),
     removeResource: ({ id, version }) =>
       enqueueChange({ type: 'resource.delete', recordId: id, baseVersion: version }),

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { MaintenanceObject } from '../../api/types';
-import { getCalibrationState } from '../../domain/objects';
+import { getCalibrationState, isToolType } from '../../domain/objects';
 import { t } from '../../i18n';
 import { useAppSelector, useRecord } from '../../store/hooks';
 import { selectToday } from '../../store/selectors/session';
@@ -9,7 +9,7 @@ import { Banner, Column, type FieldBinding } from '..';
 import { ObjectField } from '../records/ObjectPicker';
 
 function isUsableTool({ type, status }: MaintenanceObject): boolean {
-  return (type === 'tool' || type === 'measuring_instrument') && status !== 'retired';
+  return isToolType(type) && status !== 'retired';
 }
 
 /** Reads the replica, so it also warns offline. */

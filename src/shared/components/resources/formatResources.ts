@@ -1,6 +1,6 @@
 import type { MaintenanceObject, Resource, User } from '../../api/types';
-import { formatDecimal, type Limits } from '../../domain/decimals';
-import { getLimitViolation, type Measurement, type Reading } from '../../domain/resources';
+import { formatDecimal, getLimitViolation, type Limits } from '../../domain/decimals';
+import type { Measurement, Reading } from '../../domain/resources';
 import { t } from '../../i18n';
 import { formatMinutes, joinDetails } from '../../i18n/formatRecords';
 

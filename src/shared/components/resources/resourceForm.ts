@@ -2,7 +2,7 @@ import Big from 'big.js';
 import { z } from 'zod';
 
 import type { Resource } from '../../api/types';
-import { formatDecimal, formatOptionalDecimal } from '../../domain/decimals';
+import { formatDecimal, formatOptionalDecimal, parseDecimal } from '../../domain/decimals';
 import {
   buildIntegerRule,
   buildRequiredTextRule,
@@ -10,6 +10,7 @@ import {
   type FormOf,
   limitOrderCheck,
   nameRule,
+  omitUnchangedValues,
   optionalDecimalRule,
   optionalNameRule,
   requiredChoiceRule,
@@ -76,15 +77,16 @@ export function buildResourceInput(resource: InitialResource): z.input<typeof re
   };
 }
 
-/** Returns the `values` that differ from `resource`, so that a colleague's other edits stay. */
-export function pickChangedValues(
+/** Like `omitUnchangedValues`, but the stored decimals' trailing zeros are no difference. */
+export function buildResourceChanges(
   resource: Resource,
   values: ResourceValues,
 ): Partial<ResourceValues> {
-  const storedInput: Record<string, string | null> = buildResourceInput(resource);
-  return Object.fromEntries(
-    Object.entries(values).filter(
-      ([name, value]) => String(value ?? '') !== (storedInput[name] ?? ''),
-    ),
-  );
+  return omitUnchangedValues(values, {
+    ...resource,
+    quantity: parseDecimal(resource.quantity ?? ''),
+    measuredValue: parseDecimal(resource.measuredValue ?? ''),
+    lowerLimit: parseDecimal(resource.lowerLimit ?? ''),
+    upperLimit: parseDecimal(resource.upperLimit ?? ''),
+  });
 }

@@ -1,8 +1,8 @@
 import { buildResource } from '../../../../dev/fakeApi/records';
 import {
+  buildResourceChanges,
   buildResourceInput,
   formatLimits,
-  pickChangedValues,
   resourceSchema,
 } from '../../../../src/shared/components/resources';
 
@@ -53,7 +53,7 @@ it.each([
 it('does not count trailing zeros as a change', () => {
   const resource = buildResource({ kind: 'part', partName: 'Belt', quantity: '1.000000' });
 
-  expect(pickChangedValues(resource, parseInput('part').data)).toEqual({ partName: 'V-belt' });
+  expect(buildResourceChanges(resource, parseInput('part').data)).toEqual({ partName: 'V-belt' });
 });
 
 it.each([
