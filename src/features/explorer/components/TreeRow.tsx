@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Column, Icon, IconTile, Row, Touchable, Typography } from '../../../shared/components';
 import { OBJECT_TYPE_ICONS } from '../../../shared/components/records/appearance';
 import { CalibrationPill, ObjectStatusPill } from '../../../shared/components/records/RecordPills';
+import { useIsNarrowWindow } from '../../../shared/hooks/useIsNarrowWindow';
 import { t } from '../../../shared/i18n';
 import { useRecord } from '../../../shared/store/hooks';
 import { spacing } from '../../../shared/theme';
@@ -11,7 +12,6 @@ import type { ObjectNode } from '../domain/tree';
 import { useOpenObject } from '../viewmodels/useOpenObject';
 import { DueCountPill } from './DueCountPill';
 import { formatObjectDetails } from './formatObjectDetails';
-import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 const INDENT_WIDTH = 12;
 /** A deeper node is not indented further, and names its parent instead. */

@@ -9,6 +9,7 @@ import {
   Toolbar,
 } from '../../../shared/components';
 import { ScanButton } from '../../../shared/components/records/ScanButton';
+import { useIsNarrowWindow } from '../../../shared/hooks/useIsNarrowWindow';
 import { useLocalValue } from '../../../shared/hooks/useLocalValue';
 import { t } from '../../../shared/i18n';
 import type { LocalValueDefinition } from '../../../shared/store/localValues';
@@ -18,7 +19,6 @@ import { ObjectIconsView } from '../components/ObjectIconsView';
 import { ObjectListView } from '../components/ObjectListView';
 import { ObjectTreeView } from '../components/ObjectTreeView';
 import { SelectionSummary } from '../components/SelectionSummary';
-import { useIsNarrowWindow } from '../components/useIsNarrowWindow';
 import { useSelectionViewModel } from '../viewmodels/useSelectionViewModel';
 
 type ViewName = 'tree' | 'navigator' | 'list' | 'icons';

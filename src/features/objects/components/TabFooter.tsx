@@ -6,6 +6,7 @@ import {
   Column,
   EmptyState,
   type IconName,
+  OlderRecordsStatus,
 } from '../../../shared/components';
 import { AttachmentSection } from '../../../shared/components/attachments';
 import { t } from '../../../shared/i18n';
@@ -13,7 +14,6 @@ import { useAppNavigation } from '../../../shared/navigation/routes';
 import { useAppSelector } from '../../../shared/store/hooks';
 import { selectIsReplicaComplete } from '../../../shared/store/selectors/session';
 import type { ObjectDetailViewModel } from '../viewmodels/useObjectDetailViewModel';
-import { OlderRecordsStatus } from './OlderRecordsStatus';
 
 const EMPTY_ICONS = {
   history: 'history',

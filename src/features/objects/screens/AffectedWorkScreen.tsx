@@ -6,17 +6,16 @@ import {
   BottomBar,
   Button,
   EmptyState,
-  ErrorState,
   GradientHeader,
   HeaderCard,
   MissingRecordScreen,
+  OlderRecordsStatus,
+  QueryPlaceholder,
   RecordList,
   Screen,
-  Skeleton,
   Typography,
 } from '../../../shared/components';
 import { formatLimits, formatQuantity } from '../../../shared/components/resources';
-import type { ServerQuery } from '../../../shared/hooks/useServerQuery';
 import { t } from '../../../shared/i18n';
 import { formatFullDate } from '../../../shared/i18n/formatDates';
 import { joinDetails } from '../../../shared/i18n/formatRecords';
@@ -24,7 +23,6 @@ import type { ScreenProps } from '../../../shared/navigation/routes';
 import { useAppSelector, useRecord } from '../../../shared/store/hooks';
 import { selectIsOnline } from '../../../shared/store/selectors/session';
 import { spacing } from '../../../shared/theme';
-import { OlderRecordsStatus } from '../components/OlderRecordsStatus';
 import { TimelineRow } from '../components/TimelineRow';
 import type { HistoryEntry } from '../domain/history';
 import { useAffectedWorkViewModel } from '../viewmodels/useAffectedWorkViewModel';
@@ -75,33 +73,6 @@ function InstrumentUse({
   );
 }
 
-function FirstPageState({ query }: { query: ServerQuery<unknown> }): ReactElement {
-  switch (query.status) {
-    case 'success':
-      return (
-        <EmptyState
-          icon="check-all"
-          tone="success"
-          title={t('affectedWork.empty.title')}
-          message={t('affectedWork.empty.message')}
-        />
-      );
-    case 'offline':
-      return (
-        <EmptyState
-          icon="cloud-off-outline"
-          tone="neutral"
-          title={t('common.needsConnection')}
-          message={t('affectedWork.offline')}
-        />
-      );
-    case 'error':
-      return <ErrorState message={query.message} onRetry={query.reload} />;
-    default:
-      return <Skeleton shape="row" />;
-  }
-}
-
 interface Props {
   instrument: MaintenanceObject;
   onRefresh: () => void;
@@ -129,7 +100,18 @@ function AffectedWork({ instrument, onRefresh }: Props): ReactElement {
         )}
         onRefresh={onRefresh}
         onEndReached={pages.loadNextPage}
-        emptyState={<FirstPageState query={pages.query} />}
+        emptyState={
+          pages.query.status === 'success' ? (
+            <EmptyState
+              icon="check-all"
+              tone="success"
+              title={t('affectedWork.empty.title')}
+              message={t('affectedWork.empty.message')}
+            />
+          ) : (
+            <QueryPlaceholder query={pages.query} offlineMessage={t('affectedWork.offline')} />
+          )
+        }
         ListFooterComponent={
           hasEntries ? <OlderRecordsStatus subject="history" {...pages} /> : null
         }

@@ -88,9 +88,7 @@ export const StepRow = memo(function StepRow({ isReadOnly, ...params }: Props): 
   const needsReading = acceptsReading && !step.done;
 
   const details = joinDetails(
-    step.outcome !== null &&
-      step.outcome !== 'ok' &&
-      t(`orderDetail.checklist.outcomes.${step.outcome}`),
+    step.outcome !== null && step.outcome !== 'ok' && t(`records.stepOutcomes.${step.outcome}`),
     describeMeasurement(step, reading),
     step.note,
     markingUser &&

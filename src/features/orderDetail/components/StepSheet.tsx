@@ -7,7 +7,7 @@ import { OUTCOME_CHOICES, type StepParams, useStepForm } from '../viewmodels/use
 
 const OUTCOME_OPTIONS = OUTCOME_CHOICES.map(value => ({
   value,
-  label: t(`orderDetail.checklist.outcomes.${value}`),
+  label: t(`records.stepOutcomes.${value}`),
 }));
 
 export function StepSheet({

@@ -20,7 +20,7 @@ interface Props {
 export function EmptyOrdersState({ viewModel }: Props): ReactElement | null {
   const { tab, calendar, filter, olderOrders, forecast } = viewModel;
   const navigation = useAppNavigation();
-  if (olderOrders.page.status === 'loading' || forecast.request.status === 'loading') {
+  if (olderOrders.query.status === 'loading' || forecast.request.status === 'loading') {
     return null;
   }
   if (filter.isToPrint) {

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import {
   FloatingButton,
   OfflineBanner,
+  OlderRecordsStatus,
   RecordList,
   Screen,
   SearchField,
@@ -17,7 +18,6 @@ import { useOpenOrder } from '../../../shared/navigation/useOpenOrder';
 import { spacing } from '../../../shared/theme';
 import { EmptyOrdersState } from '../components/EmptyOrdersState';
 import { ForecastCard } from '../components/ForecastCard';
-import { OlderOrdersFooter } from '../components/OlderOrdersFooter';
 import { OrderListHeader } from '../components/OrderListHeader';
 import { OrderTabsHeader } from '../components/OrderTabsHeader';
 import { SelectionBar } from '../components/SelectionBar';
@@ -60,7 +60,7 @@ export function WorkOrdersScreen({ navigation, route }: ScreenProps<'WorkOrders'
           )
         }
         ListHeaderComponent={<OrderListHeader viewModel={viewModel} />}
-        ListFooterComponent={<OlderOrdersFooter {...viewModel.olderOrders} />}
+        ListFooterComponent={<OlderRecordsStatus subject="orders" {...viewModel.olderOrders} />}
         ListFooterComponentStyle={styles.footer}
         emptyState={<EmptyOrdersState viewModel={viewModel} />}
       />

@@ -17,10 +17,11 @@ const PAGE_SIZE = 100;
 const SYNC_DELAY_MARGIN_DAYS = 7;
 
 export interface OlderOrders {
-  page: ServerQuery<{ hasNextPage: boolean }>;
+  /** The request for the latest page. */
+  query: ServerQuery<unknown>;
   /** False while the server may hold matching orders that the store lacks. */
   isComplete: boolean;
-  loadNextPage: () => void;
+  loadNextPage: (() => void) | undefined;
 }
 
 /** Returns the first day whose closed orders are all in the replica. */
@@ -54,9 +55,13 @@ export function useOlderOrders({ tab, query, filter, period }: WorkListCriteria)
     const oldestReceivedAt = results.at(-1)?.receivedAt ?? '';
     return { hasNextPage: Boolean(next) && oldestReceivedAt >= firstDay };
   });
+  const hasNextPage = page.status === 'success' && page.data.hasNextPage;
+
   return {
-    page,
-    isComplete: !isEnabled || (page.status === 'success' && !page.data.hasNextPage),
-    loadNextPage: () => setPaging({ parametersKey, offset: offset + PAGE_SIZE }),
+    query: page,
+    isComplete: !isEnabled || (page.status === 'success' && !hasNextPage),
+    loadNextPage: hasNextPage
+      ? () => setPaging({ parametersKey, offset: offset + PAGE_SIZE })
+      : undefined,
   };
 }

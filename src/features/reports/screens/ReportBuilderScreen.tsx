@@ -3,13 +3,13 @@ import { type ReactElement, useState } from 'react';
 import {
   GradientHeader,
   MissingRecordScreen,
+  QueryPlaceholder,
   Screen,
   ScrollContent,
 } from '../../../shared/components';
 import { t } from '../../../shared/i18n';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { useRecord } from '../../../shared/store/hooks';
-import { QueryPlaceholder } from '../components/QueryPlaceholder';
 import { ReportBuilder } from '../components/ReportBuilder';
 import { createDefinition, extractDefinition, findByKey } from '../domain/definition';
 import { useCatalogue } from '../viewmodels/useCatalogue';
@@ -26,7 +26,7 @@ export function ReportBuilderScreen({ route }: ScreenProps<'ReportBuilder'>): Re
       <Screen>
         <GradientHeader title={openedTemplate?.name ?? t('reports.report')} />
         <ScrollContent>
-          <QueryPlaceholder query={catalogueQuery} />
+          <QueryPlaceholder query={catalogueQuery} offlineMessage={t('reports.offline')} />
         </ScrollContent>
       </Screen>
     );

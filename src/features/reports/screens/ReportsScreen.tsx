@@ -5,6 +5,7 @@ import {
   FloatingButton,
   GradientHeader,
   NoResultsState,
+  QueryPlaceholder,
   RecordList,
   Screen,
   SearchField,
@@ -14,7 +15,6 @@ import { t } from '../../../shared/i18n';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { useAppSelector } from '../../../shared/store/hooks';
 import { selectIsOnline } from '../../../shared/store/selectors/session';
-import { QueryPlaceholder } from '../components/QueryPlaceholder';
 import { ReportListRow } from '../components/ReportListRow';
 import { TemplateMenu, type TemplateMenuState } from '../components/sheets/TemplateMenu';
 import { useReportsViewModel } from '../viewmodels/useReportsViewModel';
@@ -51,7 +51,9 @@ export function ReportsScreen({ navigation }: ScreenProps<'Reports'>): ReactElem
         )}
         ListFooterComponent={
           <>
-            {!catalogue && <QueryPlaceholder query={catalogueQuery} />}
+            {!catalogue && (
+              <QueryPlaceholder query={catalogueQuery} offlineMessage={t('reports.offline')} />
+            )}
             {catalogue && !hasTemplates && query === '' && (
               <Banner icon="content-save-outline" message={t('reports.templates.empty')} />
             )}

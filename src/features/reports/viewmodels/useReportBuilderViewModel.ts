@@ -1,8 +1,7 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { useToast } from '../../../shared/components';
-import { useDiscardConfirmation } from '../../../shared/forms';
+import { useLeaveConfirmation } from '../../../shared/forms';
 import { type Action, useAction } from '../../../shared/hooks/useAction';
 import { t } from '../../../shared/i18n';
 import { useSession } from '../../../shared/session/SessionContext';
@@ -48,9 +47,7 @@ function chooseInitialTab({ name, definition }: ReportBuilderParams): BuilderTab
 
 export function useReportBuilderViewModel(params: ReportBuilderParams): ReportBuilderViewModel {
   const session = useSession();
-  const navigation = useNavigation();
   const showToast = useToast();
-  const confirmDiscard = useDiscardConfirmation();
   const editor = useDefinitionEditor(params);
   const { source, definition } = editor;
   const preview = useReportPreview(definition);
@@ -58,9 +55,7 @@ export function useReportBuilderViewModel(params: ReportBuilderParams): ReportBu
   const [saved, setSaved] = useState({ id: params.templateId, definition: params.definition });
   const template = useRecord('templates', saved.id);
 
-  usePreventRemove(!hasSameSetup(definition, saved.definition), ({ data }) =>
-    confirmDiscard(() => navigation.dispatch(data.action)),
-  );
+  useLeaveConfirmation(!hasSameSetup(definition, saved.definition));
 
   function changeTab(nextTab: BuilderTab): void {
     setTab(nextTab);

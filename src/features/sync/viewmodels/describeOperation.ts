@@ -113,7 +113,7 @@ function describeStep(
   return {
     content: steps?.find(step => step.id === stepId)?.text,
     details: joinDetails(
-      outcome !== undefined && t(`sync.operations.stepOutcomes.${outcome ?? 'unmarked'}`),
+      outcome !== undefined && t(`records.stepOutcomes.${outcome ?? 'unmarked'}`),
       note,
     ),
   };

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions, View, type ViewProps } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { t } from '../../i18n';
 import { usePlatform } from '../../platform/PlatformContext';
 import { createStyles, radius, spacing, useTheme } from '../../theme';
@@ -11,7 +12,6 @@ import { IconButton } from '../controls/IconButton';
 import { Column, Row } from './Flex';
 import { ScreenStatusBar } from './ScreenStatusBar';
 
-const MIN_LARGE_TITLE_WIDTH = 360;
 const MAX_LARGE_TITLE_LENGTH = 20;
 
 interface Props {
@@ -34,8 +34,7 @@ export function GradientHeader({
   const navigation = useNavigation();
   const { Gradient } = usePlatform();
   const { headerGradient } = useTheme();
-  const { width } = useWindowDimensions();
-  const isTitleCompact = width < MIN_LARGE_TITLE_WIDTH || title.length > MAX_LARGE_TITLE_LENGTH;
+  const isTitleCompact = useIsNarrowWindow() || title.length > MAX_LARGE_TITLE_LENGTH;
   const paddingTop = useSafeAreaInsets().top + spacing.md;
   return (
     <Gradient colors={headerGradient} style={[styles.header, { paddingTop }]}>

@@ -7,7 +7,7 @@ import { useSession } from '../../session/SessionContext';
 import { useAppSelector } from '../../store/hooks';
 import { HISTORY_WINDOW_MS } from '../../store/persistence/replicaStorage';
 import { recordsChanged } from '../../store/replica';
-import { EmptyState, ErrorState, GradientHeader, Screen, ScrollContent, Skeleton } from '..';
+import { GradientHeader, QueryPlaceholder, Screen, ScrollContent } from '..';
 
 type HistoryTable = 'orders' | 'events';
 
@@ -72,16 +72,7 @@ export function HistoryRecordGate<Row extends { receivedAt: string | null }>({
     <Screen>
       <GradientHeader title={title} />
       <ScrollContent>
-        {query.status === 'error' && <ErrorState message={query.message} onRetry={query.reload} />}
-        {query.status === 'offline' && (
-          <EmptyState
-            icon="cloud-off-outline"
-            tone="neutral"
-            title={t('common.needsConnection')}
-            message={t('records.notOnPhone')}
-          />
-        )}
-        {query.status !== 'error' && query.status !== 'offline' && <Skeleton shape="card" />}
+        <QueryPlaceholder query={query} offlineMessage={t('records.notOnPhone')} shape="card" />
       </ScrollContent>
     </Screen>
   );

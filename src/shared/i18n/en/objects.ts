@@ -85,16 +85,11 @@ export const objects = {
       plan_schedule: '{{planTitle}}: {{newValue}}',
     },
     oldValue: 'Before: {{oldValue}}',
-    showOlder: 'Show older entries',
-    olderOffline: 'Older entries need a connection',
-    olderFailed: 'Older entries could not be loaded',
   },
   trends: {
     readingCount_one: '1 reading',
     readingCount_other: '{{count}} readings',
     latestOn: 'last on {{date}}',
-    olderOffline: 'Older readings need a connection',
-    olderFailed: 'Older readings could not be loaded',
   },
   duplication: {
     title: 'Duplicate object',

@@ -20,7 +20,6 @@ export const orderDetail = {
   checklist: {
     title: 'Checklist',
     progress: '{{markedCount}} of {{stepCount}}',
-    outcomes: { ok: 'OK', not_ok: 'Not OK', not_applicable: 'Not applicable', unmarked: 'Not yet' },
     editStep: 'Note and result: {{step}}',
     stepTitle: 'Note and result',
     outcome: 'Result',

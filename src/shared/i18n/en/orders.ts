@@ -15,9 +15,6 @@ export const orders = {
     loadedCount: '{{count, number}} loaded so far',
     toPrint: 'To print {{count, number}}',
     printAll: 'Print all',
-    showOlder: 'Show older orders',
-    olderOffline: 'Older orders need a connection',
-    olderFailed: 'Older orders could not be loaded',
     empty: {
       open: {
         title: 'No open orders',

@@ -11,6 +11,12 @@ export const records = {
   },
   objectStatuses: { active: 'Active', out_of_service: 'Out of service', retired: 'Retired' },
   orderStatuses: { open: 'Open', in_progress: 'In progress', done: 'Done', cancelled: 'Cancelled' },
+  stepOutcomes: {
+    ok: 'OK',
+    not_ok: 'Not OK',
+    not_applicable: 'Not applicable',
+    unmarked: 'Not marked',
+  },
   eventTypes: {
     fault: 'Fault',
     repair: 'Repair',
@@ -54,6 +60,22 @@ export const records = {
     waiting: 'Waiting to sync',
   },
   notOnPhone: 'This phone keeps the last 90 days. Older records are on the server.',
+  older: {
+    history: {
+      show: 'Show older entries',
+      offline: 'Older entries need a connection',
+      failed: 'Older entries could not be loaded',
+    },
+    trends: {
+      offline: 'Older readings need a connection',
+      failed: 'Older readings could not be loaded',
+    },
+    orders: {
+      show: 'Show older orders',
+      offline: 'Older orders need a connection',
+      failed: 'Older orders could not be loaded',
+    },
+  },
   numberPending: 'Number pending',
   stepProgress: '{{markedCount}} of {{stepCount}} steps marked',
   object: 'Object',

@@ -44,12 +44,6 @@ export const sync = {
     },
     removedResource: { update: 'Correction of a removed entry', delete: 'Removed entry' },
     withFollowUp: 'With follow-up order',
-    stepOutcomes: {
-      ok: 'OK',
-      not_ok: 'Not OK',
-      not_applicable: 'Not applicable',
-      unmarked: 'Mark removed',
-    },
   },
   fieldLabels: {
     objectId: 'Object',

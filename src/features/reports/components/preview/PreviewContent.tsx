@@ -1,13 +1,12 @@
 import type { ComponentProps, ReactElement } from 'react';
 
-import { EmptyState, ScrollContent } from '../../../../shared/components';
+import { EmptyState, QueryPlaceholder, ScrollContent } from '../../../../shared/components';
 import { t } from '../../../../shared/i18n';
 import { useAppSelector } from '../../../../shared/store/hooks';
 import type { Tables } from '../../../../shared/store/tables';
 import { isRunnable } from '../../domain/definition';
 import { removeDeletedRecords } from '../../domain/filterValues';
 import type { ReportBuilderViewModel } from '../../viewmodels/useReportBuilderViewModel';
-import { QueryPlaceholder } from '../QueryPlaceholder';
 import { ChartTab } from './ChartTab';
 import { TableTab } from './TableTab';
 
@@ -94,7 +93,11 @@ export function PreviewContent({ builder }: { builder: ReportBuilderViewModel })
   }
   return (
     <ScrollContent>
-      <QueryPlaceholder query={query} shape={builder.tab === 'chart' ? 'card' : 'row'} />
+      <QueryPlaceholder
+        query={query}
+        offlineMessage={t('reports.offline')}
+        shape={builder.tab === 'chart' ? 'card' : 'row'}
+      />
     </ScrollContent>
   );
 }

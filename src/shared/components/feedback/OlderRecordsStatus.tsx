@@ -1,12 +1,15 @@
 import type { ReactElement } from 'react';
 
-import { Banner, Button, Skeleton } from '../../../shared/components';
-import type { ServerQuery } from '../../../shared/hooks/useServerQuery';
-import { t } from '../../../shared/i18n';
+import type { ServerQuery } from '../../hooks/useServerQuery';
+import { t } from '../../i18n';
+import { Button } from '../controls/Button';
+import { Banner } from './Banner';
+import { Skeleton } from './Skeleton';
 
 interface Props {
-  subject: 'history' | 'trends';
+  subject: 'history' | 'trends' | 'orders';
   query: ServerQuery<unknown>;
+  /** Trends have no pages. */
   loadNextPage?: () => void;
 }
 
@@ -19,7 +22,7 @@ export function OlderRecordsStatus({ subject, query, loadNextPage }: Props): Rea
       return (
         <Banner
           icon="cloud-off-outline"
-          title={t(`objects.${subject}.olderOffline`)}
+          title={t(`records.older.${subject}.offline`)}
           message={t('records.notOnPhone')}
         />
       );
@@ -27,14 +30,18 @@ export function OlderRecordsStatus({ subject, query, loadNextPage }: Props): Rea
       return (
         <Banner
           tone="danger"
-          title={t(`objects.${subject}.olderFailed`)}
+          title={t(`records.older.${subject}.failed`)}
           message={query.message}
           action={{ label: t('common.retry'), onPress: query.reload }}
         />
       );
     default:
-      return loadNextPage ? (
-        <Button variant="secondary" label={t('objects.history.showOlder')} onPress={loadNextPage} />
+      return loadNextPage && subject !== 'trends' ? (
+        <Button
+          variant="secondary"
+          label={t(`records.older.${subject}.show`)}
+          onPress={loadNextPage}
+        />
       ) : null;
   }
 }

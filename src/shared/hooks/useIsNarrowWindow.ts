@@ -1,8 +1,8 @@
 import { useWindowDimensions } from 'react-native';
 
-const MIN_REGULAR_WIDTH = 340;
+const MIN_REGULAR_WIDTH = 330;
 
-/** On a narrow phone or with large text, decorative icons would leave no room for their labels. */
+/** True on a narrow phone, and on a regular one with large text. */
 export function useIsNarrowWindow(): boolean {
   const { width, fontScale } = useWindowDimensions();
   return width / fontScale < MIN_REGULAR_WIDTH;

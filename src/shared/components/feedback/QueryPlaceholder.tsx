@@ -1,16 +1,19 @@
 import type { ReactElement } from 'react';
 
-import { EmptyState, ErrorState, Skeleton, type SkeletonShape } from '../../../shared/components';
-import type { ServerQuery } from '../../../shared/hooks/useServerQuery';
-import { t } from '../../../shared/i18n';
+import type { ServerQuery } from '../../hooks/useServerQuery';
+import { t } from '../../i18n';
+import { EmptyState, ErrorState } from './EmptyState';
+import { Skeleton, type SkeletonShape } from './Skeleton';
 
 interface Props {
   query: ServerQuery<unknown>;
+  /** Says why the data needs a connection. */
+  offlineMessage: string;
   shape?: SkeletonShape;
 }
 
 /** Shows why `query` has no data: it failed, the phone is offline, or it is still loading. */
-export function QueryPlaceholder({ query, shape = 'row' }: Props): ReactElement {
+export function QueryPlaceholder({ query, offlineMessage, shape = 'row' }: Props): ReactElement {
   if (query.status === 'error') {
     return <ErrorState message={query.message} onRetry={query.reload} />;
   }
@@ -18,9 +21,9 @@ export function QueryPlaceholder({ query, shape = 'row' }: Props): ReactElement 
     return (
       <EmptyState
         icon="cloud-off-outline"
-        tone="warning"
+        tone="neutral"
         title={t('common.needsConnection')}
-        message={t('reports.offline')}
+        message={offlineMessage}
       />
     );
   }
