@@ -28,7 +28,7 @@ test('work orders', async ({ phone, demoPlant }) => {
   await captureScreen(phone, 'work-orders-to-print');
 
   await phone.tapButton(/^Filter/);
-  await phone.tapButton('Reset');
+  await phone.tapButton('Clear');
   await phone.getControl('radio', 'Inspection').click();
   await captureScreen(phone, 'work-orders-filter');
 });

@@ -92,7 +92,7 @@ describe('adding a photo', () => {
     await pressButton('Take photo');
     await pressButton('Back');
 
-    await pressButton('Sync: changes waiting');
+    await pressButton('Sync: entries waiting');
 
     expect(screen.getByText('Photo · Inspect dryer')).toBeOnTheScreen();
   });
@@ -111,7 +111,7 @@ describe('signing out', () => {
   it('warns about a waiting photo', async () => {
     await renderSignOutQuestion();
 
-    expect(screen.getByText(/^1 change has not/)).toBeOnTheScreen();
+    expect(screen.getByText(/^1 entry has not/)).toBeOnTheScreen();
   });
 
   it('removes cached photos and keeps the waiting one', async () => {

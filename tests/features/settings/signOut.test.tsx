@@ -86,7 +86,7 @@ describe('signing out', () => {
 
     await pressButton('Sign out');
 
-    expect(screen.getByText(/^1 change has not reached the server/)).toBeOnTheScreen();
+    expect(screen.getByText(/^1 entry has not reached the server/)).toBeOnTheScreen();
   });
 
   it('warns about a rejected operation', async () => {

@@ -90,7 +90,7 @@ describe('status', () => {
     act(() => adapters.connectivity.setConnected(false));
 
     expect(screen.getByText('You are offline')).toBeOnTheScreen();
-    expect(screen.getByText('2 changes are safe on this phone.')).toBeOnTheScreen();
+    expect(screen.getByText('2 entries are safe on this phone.')).toBeOnTheScreen();
   });
 
   it('names the cause of a failing sync', async () => {

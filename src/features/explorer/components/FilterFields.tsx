@@ -52,7 +52,7 @@ export function FilterFields({ filter, onChange }: Props): ReactElement {
       <ObjectField
         isClearable
         label={t('explorer.selection.location')}
-        placeholder={t('explorer.selection.anywhere')}
+        placeholder={t('explorer.selection.allSites')}
         value={filter.locationId}
         onChange={locationId => onChange({ locationId })}
       />

@@ -26,7 +26,7 @@ export function OrderFilterSheet({ viewModel, onClose }: Props): ReactElement {
       onClose={onClose}
       accessory={
         countActiveFilters(filter) > 0 && (
-          <TextButton label={t('orders.filter.reset')} onPress={() => changeFilter(EMPTY_FILTER)} />
+          <TextButton label={t('common.clear')} onPress={() => changeFilter(EMPTY_FILTER)} />
         )
       }
       footer={

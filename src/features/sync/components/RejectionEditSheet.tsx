@@ -100,7 +100,7 @@ export function RejectionEditSheet({ rejection, onClose }: Props): ReactElement 
     case 'order.cancel':
       return (
         <TextEditSheet
-          label={t('sync.rejection.note')}
+          label={t('orderDetail.cancellation.note')}
           text={operation.payload.note}
           onSave={note => resendOperation({ ...operation, payload: { note } })}
           onClose={onClose}

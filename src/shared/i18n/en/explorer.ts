@@ -40,7 +40,7 @@ export const explorer = {
   },
   sort: {
     title: 'Sort',
-    direction: 'Order',
+    direction: 'Direction',
     ascending: 'Ascending',
     descending: 'Descending',
     fields: {
@@ -71,7 +71,7 @@ export const explorer = {
     dueWindows: { any: 'Any', overdue: 'Overdue', '7_days': '7 days', '30_days': '30 days' },
     dueSummaries: { overdue: 'Overdue', '7_days': 'Due in 7 days', '30_days': 'Due in 30 days' },
     location: 'Location',
-    anywhere: 'Anywhere',
+    allSites: 'All sites',
     calibration: 'Calibration',
     text: 'Free text',
     quotedText: '“{{text}}”',

@@ -8,7 +8,7 @@ export const home = {
   settings: 'Settings',
   syncStates: {
     synced: 'Sync: up to date',
-    waiting: 'Sync: changes waiting',
+    waiting: 'Sync: entries waiting',
     offline: 'Sync: offline',
     attention: 'Sync: needs your attention',
   },

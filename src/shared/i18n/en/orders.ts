@@ -37,7 +37,6 @@ export const orders = {
     open_zero: 'Filter',
     open_one: 'Filter: 1 active',
     open_other: 'Filter: {{count}} active',
-    reset: 'Reset',
     location: 'Location',
     locationHint: 'Includes everything inside it.',
     allSites: 'All sites',

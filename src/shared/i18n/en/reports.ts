@@ -22,7 +22,7 @@ export const reports = {
     all: 'All dates',
     fixed: 'Fixed dates',
     start: 'From',
-    end: 'Until',
+    end: 'To',
     openEnd: '…',
   },
   filters: {

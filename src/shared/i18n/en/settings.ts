@@ -34,9 +34,9 @@ export const settings = {
   unsentWork: {
     title: 'You have unsent work',
     message_one:
-      '1 change has not reached the server. It stays on this phone, and nobody sees it until you sign in here again.',
+      '1 entry has not reached the server. It stays on this phone, and nobody sees it until you sign in here again.',
     message_other:
-      '{{count, number}} changes have not reached the server. They stay on this phone, and nobody sees them until you sign in here again.',
+      '{{count, number}} entries have not reached the server. They stay on this phone, and nobody sees them until you sign in here again.',
     confirm: 'Sign out anyway',
     cancel: 'Stay signed in',
   },

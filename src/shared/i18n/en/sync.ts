@@ -11,8 +11,8 @@ export const sync = {
     synced: 'Up to date',
   },
   safeChanges_zero: 'Nothing is waiting to be sent.',
-  safeChanges_one: '1 change is safe on this phone.',
-  safeChanges_other: '{{count, number}} changes are safe on this phone.',
+  safeChanges_one: '1 entry is safe on this phone.',
+  safeChanges_other: '{{count, number}} entries are safe on this phone.',
   sections: {
     rejections: 'Not saved',
     conflicts: 'Changed on another device',
@@ -81,7 +81,7 @@ export const sync = {
         '{{name}} had cancelled this order. Your completion counts, so the order is done.',
       cancelled: '{{name}} cancelled this order in the meantime. Your work on it is kept.',
       alreadyCancelled:
-        '{{name}} had already cancelled this order. It shows their note, not yours.',
+        '{{name}} had already cancelled this order. It shows their reason, not yours.',
       lateEntry:
         'This order was completed before your entry arrived. The entry is kept and marked as a late entry.',
       resourceOverwritten:
