@@ -12,7 +12,7 @@ type RequestBody<Endpoint> = Endpoint extends {
   ? Body
   : unknown;
 
-export interface FakeRequest<Body = unknown> {
+interface FakeRequest<Body = unknown> {
   /** The value of `{id}` in the path, or "". */
   id: string;
   query: Record<string, unknown>;

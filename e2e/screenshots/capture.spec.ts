@@ -1,10 +1,7 @@
 import { capturePhoto, scanLabel, setCameraPermission } from '../support/camera';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
-import { createInspectionOrder, createMachine } from '../support/records';
-
-const LONG_NAME =
-  'Standby screw compressor with intercooler, aftercooler and condensate separator in the north boiler house, second level.';
+import { createInspectionOrder, createMachine, LONG_NAME } from '../support/records';
 
 test('scanner states', async ({ phone, organisation }) => {
   await createMachine(organisation, { serialNo: '4711' });
@@ -28,7 +25,7 @@ test('scanner states', async ({ phone, organisation }) => {
   await scanLabel(phone, '4711');
   await captureScreen(phone, 'scan-matches');
 
-  await phone.tapButton(/^Standby/);
+  await phone.tapButton(/^Inspect the intercooler/);
   await captureScreen(phone, 'scan-result-long-name');
 
   await phone.tapButton('Record event');

@@ -1,10 +1,7 @@
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import { chooseObjectAction, openObjectDetail } from '../support/objects';
-import { createMachine } from '../support/records';
-
-const LONG_NAME =
-  'Standby screw compressor with intercooler, aftercooler and condensate separator, in the annex of the north boiler house.';
+import { createMachine, LONG_NAME } from '../support/records';
 
 test('object tabs', async ({ phone, demoPlant }) => {
   await phone.signIn(demoPlant.planner);

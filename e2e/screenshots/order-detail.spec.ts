@@ -1,9 +1,6 @@
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
-import { createInspectionOrder } from '../support/records';
-
-const LONG_NAME =
-  'Inspect the intercooler, aftercooler and condensate separator of the standby screw compressor in the north boiler house.';
+import { createInspectionOrder, LONG_NAME } from '../support/records';
 
 test('order in progress', async ({ phone, demoPlant }) => {
   await phone.signIn(demoPlant.technician);

@@ -1,9 +1,6 @@
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
-
-const LONG_NAME = 'Colour laser printer in the planning office of the filling hall '
-  .repeat(2)
-  .slice(0, 120);
+import { LONG_NAME } from '../support/records';
 
 test('recipient groups', async ({ phone, demoPlant }) => {
   await phone.signIn(demoPlant.admin);

@@ -1,9 +1,6 @@
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
-
-const LONG_NAME = 'Quarterly review of all inspections and maintenance orders in North Works '
-  .repeat(2)
-  .slice(0, 120);
+import { LONG_NAME } from '../support/records';
 
 async function openReport(phone, name) {
   await phone.tapButton(new RegExp(`^${name}`));

@@ -1,9 +1,7 @@
 import { captureScreen } from '../support/captureScreen';
 import { recordRepair } from '../support/fieldWork';
 import { expect, test } from '../support/fixtures';
-import { createMachine } from '../support/records';
-
-const LONG_NAME = 'Maximiliane Alexandra von Hohenberg-Lichtenstein '.repeat(3).slice(0, 120);
+import { createMachine, LONG_PERSON_NAME } from '../support/records';
 
 test('settings', async ({ phone, organisation }) => {
   await phone.signIn(organisation.admin);
@@ -25,7 +23,7 @@ test('settings', async ({ phone, organisation }) => {
 
 test('settings with long names and unsent work', async ({ phone, organisation }) => {
   await createMachine(organisation);
-  await organisation.api.patch('/me', { displayName: LONG_NAME });
+  await organisation.api.patch('/me', { displayName: LONG_PERSON_NAME });
   await phone.signIn(organisation.admin);
   await phone.setOffline(true);
   await recordRepair(phone, 'Replaced the belt');

@@ -1,8 +1,7 @@
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import { buildUniqueAddress } from '../support/mailbox';
-
-const LONG_NAME = 'Alexandra Maximiliane von Hohenberg-Lichtenstein '.repeat(3).slice(0, 120);
+import { LONG_PERSON_NAME } from '../support/records';
 
 test('users', async ({ phone, demoPlant }) => {
   await phone.signIn(demoPlant.admin);
@@ -25,7 +24,7 @@ test('users', async ({ phone, demoPlant }) => {
   await phone.getField('E-mail').fill(buildUniqueAddress());
   await captureScreen(phone, 'users-invitation');
 
-  await phone.getField('Name (optional)').fill(LONG_NAME);
+  await phone.getField('Name (optional)').fill(LONG_PERSON_NAME);
   await phone.tapButton('Send invitation');
   await expect(phone.getText('Invitation sent')).toBeVisible();
   await captureScreen(phone, 'users-long-name');

@@ -4,6 +4,10 @@ import type { TestOrganisation } from './api';
 /** A name of the maximum length, 120 characters. */
 export const LONG_NAME =
   'Inspect the intercooler, aftercooler and condensate separator of the standby screw compressor in the north boiler house.';
+export const LONG_PERSON_NAME = ''.padEnd(
+  LONG_NAME.length,
+  'Alexandra Maximiliane von Hohenberg-Lichtenstein ',
+);
 
 export function createMachine({ api }: TestOrganisation, values = {}) {
   return api.post('/objects', { code: 'M1', name: 'Screw compressor', type: 'machine', ...values });

@@ -23,7 +23,7 @@ export function formatOptionalDecimal(value: string | null | undefined): string 
   return value ? formatDecimal(value) : '';
 }
 
-export interface LimitViolation {
+interface LimitViolation {
   direction: 'above' | 'below';
   difference: string;
 }

@@ -3,7 +3,7 @@ import { memoizeByRecord } from './collections';
 import { getNaturalSortKey, normalizeSearchText } from './text';
 
 export type ObjectsById = ReadonlyMap<string, MaintenanceObject>;
-export type CalibrationState = Resource['toolCalibrationState'];
+type CalibrationState = Resource['toolCalibrationState'];
 
 /** Returns the ancestors, root first. Between two pages of a pull the chain can break or loop. */
 export function getAncestors(objects: ObjectsById, object: MaintenanceObject): MaintenanceObject[] {

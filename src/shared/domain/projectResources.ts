@@ -5,7 +5,7 @@ import type { Operation, OperationOf } from './operations';
 type ResourcesById = ReadonlyMap<string, Resource>;
 
 /** The resources of each order or event, keyed by its id. */
-export type ResourcesByParent = ReadonlyMap<string, readonly Resource[]>;
+type ResourcesByParent = ReadonlyMap<string, readonly Resource[]>;
 
 /** Returns the new resource list of each parent that `operations` of `userId` change. */
 export function projectResources(

@@ -7,7 +7,7 @@ export type Reading = Pick<Resource, 'measuredValue' | 'unit' | 'lowerLimit' | '
 export type Measurement = Reading & Pick<Resource, 'measurementName'>;
 
 /** Positions along the gauge, from 0 to 100. */
-export interface GaugeLayout {
+interface GaugeLayout {
   bandStart: number;
   bandEnd: number;
   marker: number | null;

@@ -1,4 +1,4 @@
-export interface SocketListeners {
+interface SocketListeners {
   /** Returns the first message to send. */
   onOpen: () => string;
   onMessage: () => void;

@@ -30,7 +30,7 @@ export interface Connectivity {
   subscribe(listener: (isConnected: boolean) => void): () => void;
 }
 
-export interface FileContent {
+interface FileContent {
   name: string;
   mediaType: string;
   bytes: ArrayBuffer;

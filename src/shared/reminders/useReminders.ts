@@ -11,7 +11,7 @@ import { createMutex } from '../sync/mutex';
 import { buildReminders } from './reminderSchedule';
 import { REMINDER_CHOICE } from './useReminderSetting';
 
-/** Keeps the scheduled reminders in step with the user's orders, and opens My Work on a tap. */
+/** Keeps the scheduled reminders in sync with the user's orders, and opens My Work on a tap. */
 export function useReminders(): void {
   const { notifications } = usePlatform();
   const navigation = useAppNavigation();

@@ -3,7 +3,7 @@ import { createContext } from 'react';
 import { useRequiredContext } from '../hooks/useRequiredContext';
 import type { Credentials, Session } from './Session';
 
-export interface SessionControls {
+interface SessionControls {
   /** Stores `credentials` and replaces any current session with theirs. */
   startSession: (credentials: Credentials) => Promise<void>;
   /** Removes the tokens, the replica and exported files. Unsent work stays for the next sign-in. */

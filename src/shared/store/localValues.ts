@@ -1,7 +1,7 @@
 /** Small values that stay on this phone for one user, such as drafts and view preferences. */
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-export type LocalValues = Record<string, unknown>;
+type LocalValues = Record<string, unknown>;
 
 export interface LocalValueDefinition<Value> {
   name: string;

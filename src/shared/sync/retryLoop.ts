@@ -1,6 +1,6 @@
 import { getBackoffDelay } from './backoff';
 
-export interface RetryLoop {
+interface RetryLoop {
   /** Resolves, and never rejects, when a run that began after this call has ended. */
   requestRun(): Promise<void>;
   /** Prevents further runs, and resolves when the current one has ended. */

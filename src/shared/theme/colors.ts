@@ -36,7 +36,7 @@ export const lightColors = {
   onSelectedSegment: '#1d4ed8',
 };
 
-export type Colors = typeof lightColors;
+type Colors = typeof lightColors;
 
 export const darkColors: Colors = {
   ...sharedColors,

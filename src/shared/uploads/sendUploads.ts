@@ -73,7 +73,7 @@ async function postUpload(session: Session, upload: Upload, uri: string): Promis
 }
 
 async function moveToDownloadCache(session: Session, upload: Upload, uri: string): Promise<void> {
-  // A failed copy only costs a download, and must not keep a full phone from freeing the file.
+  // A failed copy only costs a download, and must not prevent freeing the file on full storage.
   await session.files.saveCopy(uri, 'downloads', getStoredFileName(upload)).catch(() => null);
   await removeUpload(session, upload);
 }

@@ -197,7 +197,7 @@ describe('draft', () => {
     expect(screen.getByRole('button', { name: /Oil leak/ })).toBeOnTheScreen();
   });
 
-  it('takes its photos with it when it is discarded from the list', async () => {
+  it('is deleted with its photos when it is discarded from the list', async () => {
     const { adapters, restartApp } = await renderFilledEntry();
     await pressButton('Take photo');
     await restartApp();
@@ -238,7 +238,7 @@ describe('draft', () => {
     expect(screen.getByLabelText('Description')).toHaveDisplayValue('');
   });
 
-  it('is not left behind by changes that were undone', async () => {
+  it('is removed when its changes are undone', async () => {
     await renderApp();
     await openEventEntry();
     await fillField('Description', 'B');

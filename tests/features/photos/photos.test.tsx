@@ -68,7 +68,7 @@ describe('adding a photo', () => {
     expect(screen.getByRole('button', { name: WAITING_PHOTO_LABEL })).toBeOnTheScreen();
   });
 
-  it('reports a full phone in place of "saved"', async () => {
+  it('reports full storage instead of "saved"', async () => {
     const { adapters } = await renderOrder();
     adapters.files.saveCopy.mockRejectedValue(new Error('ENOSPC'));
 

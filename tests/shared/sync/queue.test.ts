@@ -145,7 +145,7 @@ it('rejects a resource without sending it when its event was rejected', async ()
   expect(handlePush).toHaveBeenCalledTimes(1);
 });
 
-it('gives up on an operation after five unexpected failures', async () => {
+it('rejects an operation after five unexpected failures', async () => {
   const { session, handlers } = await openSessionWithQueue();
   const handlePush = (handlers['post /sync'] = answerOperations({
     ...REJECTION,

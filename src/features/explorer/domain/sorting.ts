@@ -34,7 +34,7 @@ export function buildSort(field: SortField, direction: SortDirection): ObjectSor
 }
 
 /** Nodes with equal sort keys form one group, so both directions come from one sort. */
-export interface SortGroups {
+interface SortGroups {
   ascendingGroups: readonly ObjectNode[][];
   nodesWithoutKey: readonly ObjectNode[];
 }

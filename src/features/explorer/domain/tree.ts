@@ -15,7 +15,7 @@ export interface ObjectNode {
 }
 
 /** The key null holds the root nodes. */
-export type ChildrenByParentId = ReadonlyMap<string | null, readonly ObjectNode[]>;
+type ChildrenByParentId = ReadonlyMap<string | null, readonly ObjectNode[]>;
 
 /** The hierarchy under a filter. Only the matches and their ancestors are visible. */
 export interface FilteredTree {
@@ -29,17 +29,15 @@ export function buildNodes(objects: Iterable<MaintenanceObject>): ObjectNode[] {
   const objectsByParentId = groupBy(objects, object => object.parentId);
 
   function buildChildren(parent: ObjectNode | null): readonly ObjectNode[] {
-    const children = objectsByParentId
-      .get(parent?.id ?? null)
-      ?.map(object => ({
-        id: object.id,
-        object,
-        parent,
-        depth: parent ? parent.depth + 1 : 0,
-        searchText: getObjectSearchText(object),
-        index: 0,
-        subtreeSize: 1,
-      }));
+    const children = objectsByParentId.get(parent?.id ?? null)?.map(object => ({
+      id: object.id,
+      object,
+      parent,
+      depth: parent ? parent.depth + 1 : 0,
+      searchText: getObjectSearchText(object),
+      index: 0,
+      subtreeSize: 1,
+    }));
     return children ?? EMPTY_LIST;
   }
 

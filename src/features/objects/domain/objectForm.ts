@@ -63,7 +63,7 @@ export const objectSchema = z
     }
   });
 
-export type ObjectValues = Omit<z.output<typeof objectSchema>, 'retirement'>;
+type ObjectValues = Omit<z.output<typeof objectSchema>, 'retirement'>;
 
 export function buildNewObjectValues(parent: MaintenanceObject | undefined): ObjectValues {
   return {

@@ -20,7 +20,7 @@ import { useTrends } from './useTrends';
 
 const TABS = ['history', 'plans', 'children', 'trends', 'files'] as const;
 
-export type DetailTab = (typeof TABS)[number];
+type DetailTab = (typeof TABS)[number];
 
 export type TabItem =
   | ({ kind: 'history' } & TimelineItem)

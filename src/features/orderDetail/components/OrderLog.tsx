@@ -7,7 +7,7 @@ import { formatInstant } from '../../../shared/i18n/formatDates';
 import { joinDetails } from '../../../shared/i18n/formatRecords';
 import { useAppSelector } from '../../../shared/store/hooks';
 
-/** Who has the order, and who started, completed or cancelled it when. */
+/** The order's assignee, and who started, completed or cancelled it when. */
 export function OrderLog({ order }: { order: WorkOrder }): ReactElement {
   const users = useAppSelector(state => state.replica.tables.users);
   const getUserName = (userId: string | null): string | undefined =>

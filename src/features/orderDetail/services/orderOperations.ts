@@ -7,7 +7,7 @@ import type { Session } from '../../../shared/session/Session';
 import { selectOrders } from '../../../shared/store/selectors/orders';
 import { enqueueOperations } from '../../../shared/sync/queueActions';
 
-export interface StepReading {
+interface StepReading {
   step: StepResult;
   measuredValue: string;
   toolObjectId: string | null;
@@ -97,7 +97,7 @@ export function setOrderCodes(
   ]);
 }
 
-/** The feedback code travels along, in case another device has cleared it meanwhile. */
+/** The payload repeats `feedbackCodeId`, in case another device has cleared it meanwhile. */
 export function completeOrder(
   session: Session,
   orderId: string,

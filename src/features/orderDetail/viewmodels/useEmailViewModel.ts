@@ -8,7 +8,7 @@ import { t } from '../../../shared/i18n';
 import { useSession } from '../../../shared/session/SessionContext';
 import { sendOrder } from '../services/orderRequests';
 
-export interface EmailViewModel {
+interface EmailViewModel {
   sendToGroup: Action<[recipientGroupId: string]>;
   /** Sends to the order's own group, or asks for one if it has none. */
   retrySending: () => void;

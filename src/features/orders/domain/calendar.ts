@@ -17,7 +17,7 @@ const UNIT_FUNCTIONS = {
   week: { getStart: startOfISOWeek, getEnd: endOfISOWeek, addUnits: addWeeks },
 };
 
-export type CalendarUnit = keyof typeof UNIT_FUNCTIONS;
+type CalendarUnit = keyof typeof UNIT_FUNCTIONS;
 
 export interface CalendarState {
   unit: CalendarUnit;

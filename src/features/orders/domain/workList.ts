@@ -7,7 +7,7 @@ import { isInPeriod, type Period } from './calendar';
 import { filterByAssignee, filterWorkItems, getAssigneeKey, type WorkFilter } from './workFilter';
 import { type ForecastEntry, getCalendarDay, isOrder, type WorkItem } from './workItems';
 
-export interface WorkListSource {
+interface WorkListSource {
   /** Sorted by due date. */
   unfinishedOrders: readonly WorkOrder[];
   /** Sorted by closing time, latest first. */
@@ -24,7 +24,7 @@ export interface WorkListCriteria {
   period: Period | null;
 }
 
-export type WorkItemGroups = ReadonlyMap<string, readonly WorkItem[]>;
+type WorkItemGroups = ReadonlyMap<string, readonly WorkItem[]>;
 
 export interface WorkList {
   items: readonly WorkItem[];

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { createDefinition, findByKey } from '../domain/definition';
 import type { Catalogue, Definition, ReportFilter, ReportSource } from '../domain/types';
 
-export type SetupSheet =
+type SetupSheet =
   | { kind: 'source' | 'dateRange' | 'grouping' | 'columns' | 'filterList' }
   | { kind: 'filter'; filter: ReportFilter };
 

@@ -1,7 +1,7 @@
 import type { WorkOrder } from '../../../shared/api/types';
 import type { Operation } from '../../../shared/domain/operations';
 
-export type ConflictKind =
+type ConflictKind =
   | 'merged'
   | 'completionWon'
   | 'cancelled'

@@ -11,7 +11,7 @@ import { RejectionCard } from '../components/RejectionCard';
 import { RejectionEditSheet } from '../components/RejectionEditSheet';
 import { SyncHeader } from '../components/SyncHeader';
 import { RejectedUploadCard, WaitingUploadRow } from '../components/UploadItems';
-import { WaitingEntryRow } from '../components/WaitingRows';
+import { WaitingEntryRow } from '../components/WaitingEntryRow';
 import { selectSyncItems, type SyncItem } from '../viewmodels/syncItems';
 import { useSyncSummary } from '../viewmodels/useSyncSummary';
 

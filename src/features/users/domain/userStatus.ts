@@ -3,7 +3,7 @@ import type { User } from '../../../shared/api/types';
 /** In the order of the user list. */
 export const USER_STATUSES = ['invited', 'active', 'deactivated'] as const;
 
-export type UserStatus = (typeof USER_STATUSES)[number];
+type UserStatus = (typeof USER_STATUSES)[number];
 
 export function getUserStatus(user: User): UserStatus {
   if (!user.active) {

@@ -5,7 +5,7 @@ import type { ChartPoint, ChartTick } from './chartData';
 const MAX_TICK_INTERVAL_COUNT = 4;
 const STEP_FACTORS = [1, 2, 5];
 
-export type Scale = (value: number) => number;
+type Scale = (value: number) => number;
 
 export function listValues(points: readonly ChartPoint[]): number[] {
   return points.map(point => point.value).filter(value => value !== null);

@@ -8,7 +8,7 @@ import { ListRow, type ListRowProps } from '../layout/ListRow';
 const THUMB_TRAVEL = 20;
 
 /** The drawing of a switch. The row around it is the control. */
-export function SwitchIndicator({ isOn }: { isOn: boolean }): ReactElement {
+function SwitchIndicator({ isOn }: { isOn: boolean }): ReactElement {
   const styles = useStyles();
   const thumbPosition = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: 150 }) }],

@@ -7,7 +7,7 @@ import { selectSyncStatus } from '../../store/selectors/session';
 import { ErrorState } from './EmptyState';
 import { Skeleton, type SkeletonShape } from './Skeleton';
 
-/** Stands in for replica content until the first sync has finished. */
+/** Replaces replica content until the first sync has finished. */
 export function ReplicaLoadingState(props: {
   shape: SkeletonShape;
   itemCount?: number;

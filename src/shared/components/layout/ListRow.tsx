@@ -17,7 +17,7 @@ export interface ListRowProps extends Omit<TouchableProps, 'children'> {
   leading?: ReactNode;
   trailing?: ReactNode;
   hasChevron?: boolean;
-  /** Lifts the limit of three lines, for text that the user can read nowhere else. */
+  /** Removes the limit of three lines, for text that the user can read nowhere else. */
   isTextComplete?: boolean;
   /** Shown below the subtitle. */
   children?: ReactNode;

@@ -48,7 +48,7 @@ export function describeLimitFault(measurement: Measurement): string {
   });
 }
 
-export interface ResourceDescription {
+interface ResourceDescription {
   title: string;
   details: string;
 }

@@ -2,7 +2,7 @@ import { t } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { useConfirmation } from '..';
 
-export interface FaultPreset {
+interface FaultPreset {
   objectId: string;
   /** The order during which the fault was found. */
   workOrderId?: string;

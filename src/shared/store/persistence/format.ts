@@ -3,7 +3,7 @@ import type { JsonStorage } from './JsonStorage';
 const FORMAT_KEY = 'formatVersion';
 
 /** Reads the stored values and returns the ones to write in their new form. */
-export type Migration = (storage: JsonStorage) => Promise<Record<string, unknown>>;
+type Migration = (storage: JsonStorage) => Promise<Record<string, unknown>>;
 
 /** The migration at index n converts format n + 1 to format n + 2. Never edit a released one. */
 const MIGRATIONS: readonly Migration[] = [];

@@ -18,7 +18,7 @@ export const selectConflictedEntries = createEntrySelector('conflicted');
 
 /**
  * Selects the operations that screens show on top of the replica and whose type matches
- * `typePattern`. The list keeps its identity while other operations come and go.
+ * `typePattern`. The list keeps its identity while other operations are added or removed.
  */
 export function createOperationSelector(typePattern: RegExp): (state: RootState) => Operation[] {
   return createSelector(
