@@ -213,6 +213,24 @@ describe('closing', () => {
     ]);
   });
 
+  it('offers no way to change a done order', async () => {
+    const order = buildOrder({
+      title: 'Inspect compressor',
+      status: 'done',
+      stepResults: [OIL_STEP],
+    });
+    await renderApp({ records: { orders: [order] } });
+    await pressControl('menuitem', 'Work Orders');
+    await pressControl('tab', 'Done');
+
+    await pressButton(/Inspect compressor/);
+
+    expect(screen.getByRole('checkbox', { name: 'Check oil level' })).toBeDisabled();
+    expect(
+      screen.queryAllByRole('button', { name: /^(Add |Complete|Feedback code)/ }),
+    ).toHaveLength(0);
+  });
+
   it('tells a technician whom to ask when there are no codes', async () => {
     await renderOrder(
       {},
