@@ -32,7 +32,8 @@ def retire_object(
     if child_action == ChildAction.MOVE_UP:
         _move_children_up(write, record)
     if order_action == OrderAction.CANCEL:
-        orders = WorkOrder.objects.filter(object__in=targets)
+        # PostgreSQL underestimates a recursive subquery, and would read every closed order too.
+        orders = WorkOrder.objects.filter(object__in=list(targets.values_list("id", flat=True)))
         cancel_unfinished_orders(write, orders, note=f"{record.name} was retired.")
     for old_status in set(ObjectStatus) - {ObjectStatus.RETIRED}:
         objects = targets.filter(status=old_status)
