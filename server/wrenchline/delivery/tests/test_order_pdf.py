@@ -136,7 +136,7 @@ def test_reading_is_shown_once_in_its_step_with_its_limits(organisation):
 @pytest.mark.parametrize(
     ("values", "expected"),
     [
-        ({"kind": "time", "minutes": 90}, "Staff time Alex Reed: 1 h 30 min"),
+        ({"kind": "time", "minutes": 90}, "Staff time Alex Reed: 1 h 30"),
         (
             {"kind": "part", "part_name": "Oil", "part_no": "042", "quantity": "0.4", "unit": "l"},
             "Spare part Oil (042): 0.4 l",
@@ -164,7 +164,7 @@ def test_staff_time_of_a_done_order_is_summed(organisation):
     order = DoneOrderFactory(organisation=organisation)
     ResourceFactory.create_batch(2, organisation=organisation, work_order=order, minutes=40)
 
-    assert "Total time 1 h 20 min" in render_text(order)
+    assert "Total time 1 h 20" in render_text(order)
 
 
 def test_late_entry_is_marked_with_its_time_of_receipt():

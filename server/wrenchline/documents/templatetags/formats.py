@@ -36,13 +36,13 @@ def format_decimal(value: Decimal | str | None) -> str:
 
 @register.filter
 def format_minutes(total_minutes: int | None) -> str:
-    """Format a duration as "45 min", "2 h" or "1 h 30 min"."""
+    """Format a duration as "45 min", "2 h" or "1 h 30"."""
     if total_minutes is None:
         return ""
     hours, minutes = divmod(total_minutes, 60)
     if not hours:
         return f"{minutes} min"
-    return f"{hours} h {minutes} min" if minutes else f"{hours} h"
+    return f"{hours} h {minutes:02}" if minutes else f"{hours} h"
 
 
 @register.filter

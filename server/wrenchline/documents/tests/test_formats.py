@@ -43,7 +43,7 @@ def test_decimal_is_exact_without_trailing_zeros(value, expected):
 
 
 @pytest.mark.parametrize(
-    ("total_minutes", "expected"), [(0, "0 min"), (45, "45 min"), (120, "2 h"), (90, "1 h 30 min")]
+    ("total_minutes", "expected"), [(0, "0 min"), (45, "45 min"), (120, "2 h"), (90, "1 h 30")]
 )
 def test_minutes_are_split_into_hours(total_minutes, expected):
     assert format_minutes(total_minutes) == expected
