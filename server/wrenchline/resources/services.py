@@ -36,6 +36,9 @@ def create_resource(
     if resource.kind == ResourceKind.MEASUREMENT and (step := find_measurement_step(resource)):
         for attribute, default in _build_step_defaults(step).items():
             setattr(resource, attribute, values.get(attribute, default))
+    if resource.kind == ResourceKind.MEASUREMENT and resource.event:
+        # A reading of a backdated event belongs at the event's time in the trend.
+        resource.recorded_at = min(resource.recorded_at, resource.event.occurred_at)
     check_resource(resource)
     resource.out_of_limit = is_out_of_limit(resource)
     resource.tool_calibration_state = _compute_tool_state(write, resource)

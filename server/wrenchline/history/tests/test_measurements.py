@@ -94,3 +94,13 @@ def test_series_past_the_limit_keeps_its_latest_readings(create_reading, get_ser
         create_reading(measured_value=day, recorded_at=f"2027-03-0{day}T09:00Z")
 
     assert list_values(get_series()[0]) == ["2.000000", "3.000000"]
+
+
+def test_reading_of_a_backdated_event_has_the_time_of_the_event(organisation, technician_client):
+    event = EventFactory(organisation=organisation, occurred_at="2020-02-03T09:00Z")
+    reading = {"kind": "measurement", "measurementName": "Pressure", "measuredValue": "7"}
+    technician_client.post("/resources", {"parentType": "event", "parentId": event.id, **reading})
+
+    [series] = technician_client.get(f"/objects/{event.object_id}/measurements").json()["results"]
+
+    assert series["readings"][0]["recordedAt"] == "2020-02-03T09:00:00Z"
