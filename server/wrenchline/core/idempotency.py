@@ -18,7 +18,7 @@ def find_replayed_record(queryset: QuerySet[RecordT], body: object) -> RecordT |
     if record_id is None:
         return None
     stored_ids = queryset.model._default_manager.filter(id=record_id).order_by().values("id")
-    deleted_ids = Tombstone.objects.filter(id=record_id).values("id")
+    deleted_ids = Tombstone.objects.filter(record_id=record_id).values("id")
     if not stored_ids.union(deleted_ids, all=True):
         return None
     record = queryset.filter(id=record_id).first()

@@ -69,14 +69,15 @@ RecordT = TypeVar("RecordT", bound=VersionedModel)
 
 
 class Tombstone(VersionedModel):
-    """Marks a deleted record. `id` is the id that the record had."""
+    """Marks a deleted record. Clients choose record ids, so two tables can hold the same one."""
 
     table_name = "tombstones"
 
     table = models.CharField(max_length=32)
+    record_id = models.UUIDField(db_index=True)
 
     def __str__(self) -> str:
-        return f"{self.table} {self.id}"
+        return f"{self.table} {self.record_id}"
 
 
 class RateCounter(models.Model):

@@ -48,13 +48,7 @@ class WriteTransaction:
         )
 
     def delete_record(self, record: VersionedModel) -> None:
-        # `save` overwrites the tombstone of a record of another table that had the same id.
-        Tombstone(
-            id=record.id,
-            organisation=self.organisation,
-            version=self.version,
-            table=record.table_name,
-        ).save()
+        self.insert_record(Tombstone(table=record.table_name, record_id=record.id))
         record.delete()
 
 

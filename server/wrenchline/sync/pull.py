@@ -94,13 +94,14 @@ def _read_page(
     for table, queryset in querysets.items():
         page_queryset = queryset.filter(end.match_rows_up_to())
         records[table.model.table_name] = _read_redacted_rows(table, page_queryset, user)
+    deletions = tombstones.filter(end.match_rows_up_to()).values_list("table", "record_id")
     return {
         "cursor": str(end),
         "hasMore": end != start.advance_to(counter.version),
         "totalCount": sum(rows.count() for rows in querysets.values()) if count_rows else None,
         "organisation": OrganisationSerializer(organisation).data,
         "records": records,
-        "tombstones": list(tombstones.filter(end.match_rows_up_to()).values("table", "id")),
+        "tombstones": [{"table": table, "id": record_id} for table, record_id in deletions],
     }
 
 

@@ -64,7 +64,7 @@ def test_deleting_an_unused_code_leaves_a_tombstone(organisation, admin_client):
     admin_client.delete(f"/codes/{code.id}")
 
     assert Code.objects.count() == 0
-    assert Tombstone.objects.get(id=code.id).table == "codes"
+    assert Tombstone.objects.get(record_id=code.id).table == "codes"
 
 
 @pytest.mark.parametrize("record_factory", [OrderFactory, EventFactory])

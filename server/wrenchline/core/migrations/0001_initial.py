@@ -47,6 +47,7 @@ class Migration(migrations.Migration):
                 ("id", models.UUIDField(default=uuid.uuid4, primary_key=True, serialize=False)),
                 ("version", models.BigIntegerField(default=0, editable=False)),
                 ("table", models.CharField(max_length=32)),
+                ("record_id", models.UUIDField(db_index=True)),
                 (
                     "organisation",
                     models.ForeignKey(

@@ -186,7 +186,7 @@ def test_deleting_a_plan_without_orders_leaves_a_tombstone(organisation, planner
 
     planner_client.delete(f"/plans/{plan.id}")
 
-    assert (MaintenancePlan.objects.count(), Tombstone.objects.get().id) == (0, plan.id)
+    assert (MaintenancePlan.objects.count(), Tombstone.objects.get().record_id) == (0, plan.id)
 
 
 def test_plan_with_orders_cannot_be_deleted(organisation, planner_client):

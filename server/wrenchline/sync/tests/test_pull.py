@@ -129,7 +129,7 @@ def test_deletion_during_the_first_sync_is_delivered_by_it(organisation, planner
 def test_tombstone_of_a_table_outside_the_replica_is_omitted(organisation, device):
     device.pull_pages()
     with begin_write(organisation, user_id=None) as write:
-        write.insert_record(Tombstone(table="unreplicated"))
+        write.insert_record(Tombstone(table="unreplicated", record_id=write.organisation.id))
 
     assert device.pull_page()["tombstones"] == []
 
