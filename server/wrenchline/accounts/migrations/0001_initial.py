@@ -2,6 +2,8 @@ import uuid
 
 import django.db.models.deletion
 import django.db.models.functions.text
+import django.utils.timezone
+from django.conf import settings
 from django.db import migrations, models
 
 
@@ -53,20 +55,49 @@ class Migration(migrations.Migration):
             ],
             options={
                 "abstract": False,
-                "indexes": [
-                    models.Index(fields=["organisation", "version", "id"], name="user_sync")
-                ],
-                "constraints": [
-                    models.UniqueConstraint(
-                        django.db.models.functions.text.Lower("email"), name="user_email_unique"
-                    ),
-                    models.CheckConstraint(
-                        condition=models.Q(
-                            ("organisation__isnull", False), ("role", "admin"), _connector="OR"
-                        ),
-                        name="user_has_organisation",
-                    ),
-                ],
             },
+        ),
+        migrations.CreateModel(
+            name="OneTimeCode",
+            fields=[
+                ("id", models.UUIDField(default=uuid.uuid4, primary_key=True, serialize=False)),
+                (
+                    "purpose",
+                    models.CharField(
+                        choices=[("invitation", "Invitation"), ("reset", "Reset")], max_length=16
+                    ),
+                ),
+                ("requested_at", models.DateTimeField(default=django.utils.timezone.now)),
+                ("code_hash", models.CharField(blank=True, max_length=64)),
+                ("expires_at", models.DateTimeField(null=True)),
+                ("sent_at", models.DateTimeField(null=True)),
+                (
+                    "user",
+                    models.OneToOneField(
+                        on_delete=django.db.models.deletion.CASCADE,
+                        related_name="+",
+                        to=settings.AUTH_USER_MODEL,
+                    ),
+                ),
+            ],
+        ),
+        migrations.AddIndex(
+            model_name="user",
+            index=models.Index(fields=["organisation", "version", "id"], name="user_sync"),
+        ),
+        migrations.AddConstraint(
+            model_name="user",
+            constraint=models.UniqueConstraint(
+                django.db.models.functions.text.Lower("email"), name="user_email_unique"
+            ),
+        ),
+        migrations.AddConstraint(
+            model_name="user",
+            constraint=models.CheckConstraint(
+                condition=models.Q(
+                    ("organisation__isnull", False), ("role", "admin"), _connector="OR"
+                ),
+                name="user_has_organisation",
+            ),
         ),
     ]

@@ -138,7 +138,13 @@ class Migration(migrations.Migration):
             options={
                 "abstract": False,
                 "indexes": [
-                    models.Index(fields=["organisation", "version", "id"], name="event_sync")
+                    models.Index(fields=["organisation", "version", "id"], name="event_sync"),
+                    models.Index(
+                        fields=["organisation", "occurred_at"], name="event_by_occurred_at"
+                    ),
+                    models.Index(
+                        fields=["organisation", "received_at"], name="event_by_received_at"
+                    ),
                 ],
             },
         ),

@@ -3,6 +3,7 @@ import uuid
 import django.db.models.deletion
 import django.utils.timezone
 from django.conf import settings
+from django.contrib.postgres.operations import UnaccentExtension
 from django.db import migrations, models
 
 
@@ -19,6 +20,7 @@ class Migration(migrations.Migration):
     ]
 
     operations = [
+        UnaccentExtension(),
         migrations.CreateModel(
             name="WorkOrder",
             fields=[
@@ -81,6 +83,7 @@ class Migration(migrations.Migration):
                     ),
                 ),
                 ("email_error", models.TextField(blank=True, editable=False)),
+                ("email_retry_until", models.DateTimeField(editable=False, null=True)),
                 ("pdf_sent_at", models.DateTimeField(editable=False, null=True)),
                 ("to_print", models.BooleanField(default=False, editable=False)),
                 (
@@ -212,6 +215,28 @@ class Migration(migrations.Migration):
                         condition=models.Q(("status__in", ["open", "in_progress"])),
                         fields=["organisation", "due_date", "number"],
                         name="order_unfinished_by_due_date",
+                    ),
+                    models.Index(
+                        fields=["organisation", "received_at", "number"],
+                        name="order_by_received_at",
+                    ),
+                    models.Index(
+                        condition=models.Q(("email_status", "pending")),
+                        fields=["organisation", "number"],
+                        name="order_with_pending_email",
+                    ),
+                    models.Index(
+                        condition=models.Q(("email_retry_until__isnull", False)),
+                        fields=["email_retry_until"],
+                        name="order_with_email_retry",
+                    ),
+                    models.Index(
+                        fields=["organisation", "due_date"],
+                        include=("status", "has_failed_step"),
+                        name="order_by_due_date",
+                    ),
+                    models.Index(
+                        fields=["organisation", "completed_at"], name="order_by_completed_at"
                     ),
                 ],
                 "constraints": [

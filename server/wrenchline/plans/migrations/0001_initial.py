@@ -2,6 +2,7 @@ import uuid
 
 import django.core.validators
 import django.db.models.deletion
+import django.db.models.expressions
 from django.conf import settings
 from django.db import migrations, models
 
@@ -138,7 +139,17 @@ class Migration(migrations.Migration):
                 "indexes": [
                     models.Index(
                         fields=["organisation", "version", "id"], name="maintenanceplan_sync"
-                    )
+                    ),
+                    models.Index(
+                        models.F("organisation"),
+                        models.ExpressionWrapper(
+                            django.db.models.expressions.CombinedExpression(
+                                models.F("next_due"), "-", models.F("lead_days")
+                            ),
+                            models.DateField(),
+                        ),
+                        name="plan_by_generation_day",
+                    ),
                 ],
                 "constraints": [
                     models.CheckConstraint(

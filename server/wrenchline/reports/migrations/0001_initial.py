@@ -13,6 +13,7 @@ class Migration(migrations.Migration):
     ]
 
     operations = [
+        # Sorts M2 before M10.
         CreateCollation("natural_order", provider="icu", locale="und-u-kn-true"),
         migrations.CreateModel(
             name="ReportTemplate",

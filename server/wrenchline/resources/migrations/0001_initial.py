@@ -39,6 +39,7 @@ class Migration(migrations.Migration):
                 (
                     "parent_id",
                     models.GeneratedField(
+                        db_index=True,
                         db_persist=True,
                         expression=django.db.models.functions.comparison.Coalesce(
                             "event", "work_order", output_field=models.UUIDField()
@@ -76,7 +77,7 @@ class Migration(migrations.Migration):
                     models.DecimalField(blank=True, decimal_places=6, max_digits=18, null=True),
                 ),
                 ("unit", models.CharField(blank=True, max_length=20)),
-                ("measurement_name", models.CharField(blank=True, max_length=120)),
+                ("measurement_name", models.CharField(blank=True, max_length=500)),
                 (
                     "measured_value",
                     models.DecimalField(blank=True, decimal_places=6, max_digits=18, null=True),
@@ -112,6 +113,7 @@ class Migration(migrations.Migration):
                     models.DateTimeField(default=django.utils.timezone.now, editable=False),
                 ),
                 ("is_late_entry", models.BooleanField(default=False, editable=False)),
+                ("last_editor_id", models.UUIDField(editable=False, null=True)),
                 (
                     "created_by",
                     models.ForeignKey(
