@@ -151,6 +151,15 @@ describe('export', () => {
     expect(adapters.sharing.shareFile.mock.lastCall[0].name).toBe(expectedName);
   });
 
+  it('keeps the date in the file name of a report with a 120-character name', async () => {
+    const records = { templates: [{ ...TEMPLATE, name: 'A'.repeat(120) }] };
+    const { adapters } = await renderBuilder(/Orders · All dates/, { records });
+
+    await pressButton('PDF');
+
+    expect(adapters.sharing.shareFile.mock.lastCall[0].name).toMatch(/^A{49} 2027-03-01\.pdf$/);
+  });
+
   it('shows progress until the server answers', async () => {
     const handlers = { 'post /reports/export': () => new Promise(() => {}) };
     await renderBuilder(STARTER_NAME, { handlers });

@@ -29,7 +29,7 @@ export function useReportExport(definition: NamedDefinition): ReportExport {
     const file = await downloadReport(api, definition, format, fraction =>
       setProgress({ format, fraction }),
     );
-    await shareFile(file, { name: `${definition.name} ${today}`, extension: format });
+    await shareFile(file, { name: definition.name, suffix: ` ${today}`, extension: format });
   });
   return { startExport: exportAction.run, progress: exportAction.isPending ? progress : null };
 }
