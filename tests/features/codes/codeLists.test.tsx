@@ -2,7 +2,13 @@ import { screen } from '@testing-library/react-native';
 
 import { buildCode } from '../../../dev/fakeApi/records';
 import { buildApiError, dropRequest } from '../../support/fakeServer';
-import { fillField, pressButton, pressControl, renderApp } from '../../support/renderApp';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+  pressSheetButton,
+  renderApp,
+} from '../../support/renderApp';
 
 async function renderFilledCodeForm(handleCreate, handleUpdate = dropRequest) {
   await renderApp({
@@ -92,5 +98,39 @@ describe('saving again after a lost response', () => {
 
     expect(screen.getByText('Code saved')).toBeOnTheScreen();
     expect(handleUpdate).not.toHaveBeenCalled();
+  });
+});
+
+describe('deleting a code that is in use', () => {
+  const error = buildApiError(422, 'code_in_use', 'This code is in use.');
+
+  async function renderRefusedDeletion({ active }) {
+    const code = buildCode({ list: 'fault', text: 'Overpressure', active });
+    await renderApp({
+      user: { role: 'admin' },
+      records: { codes: [code] },
+      handlers: {
+        'delete /codes/{id}': () => Promise.reject(error),
+        'patch /codes/{id}': ({ body }) => ({ ...code, ...body, version: code.version + 1 }),
+      },
+    });
+    await pressControl('menuitem', 'Code Lists');
+    await pressButton(/Overpressure/);
+    await pressButton('Delete');
+    await pressSheetButton('Delete this code?', 'Delete');
+  }
+
+  it('offers to deactivate it', async () => {
+    await renderRefusedDeletion({ active: true });
+
+    await pressButton('Deactivate');
+
+    expect(screen.getByText('Inactive')).toBeOnTheScreen();
+  });
+
+  it('shows the reason if it is already inactive', async () => {
+    await renderRefusedDeletion({ active: false });
+
+    expect(screen.getByText('This code is in use.')).toBeOnTheScreen();
   });
 });

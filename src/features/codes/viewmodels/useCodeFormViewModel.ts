@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { hasErrorCode } from '../../../shared/api/ApiError';
 import type { Code, CodeList } from '../../../shared/api/types';
 import { useConfirmation, useToast } from '../../../shared/components';
 import {
@@ -47,6 +48,19 @@ export function useCodeFormViewModel({ list, code, onClose }: CodeFormParams): C
     onSaved: onClose,
   });
 
+  async function offerDeactivation({ id }: Code): Promise<void> {
+    const isConfirmed = await askConfirmation({
+      title: t('codes.deactivation.title'),
+      message: t('codes.deactivation.message'),
+      confirmLabel: t('codes.deactivation.confirm'),
+    });
+    if (isConfirmed) {
+      await updateCode(session, id, { active: false });
+      showToast(t('codes.deactivation.done'));
+      onClose();
+    }
+  }
+
   const confirmDeletion = useAction(async (storedCode: Code) => {
     const isConfirmed = await askConfirmation({
       title: t('codes.deletion.title'),
@@ -54,10 +68,18 @@ export function useCodeFormViewModel({ list, code, onClose }: CodeFormParams): C
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });
-    if (isConfirmed) {
+    if (!isConfirmed) {
+      return;
+    }
+    try {
       await deleteCode(session, storedCode.id);
       showToast(t('codes.deletion.done'));
       onClose();
+    } catch (error) {
+      if (!hasErrorCode(error, 'code_in_use') || !storedCode.active) {
+        throw error;
+      }
+      await offerDeactivation(storedCode);
     }
   });
 

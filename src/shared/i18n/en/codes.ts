@@ -28,4 +28,10 @@ export const codes = {
     message: '“{{code}}” will be removed from the list.',
     done: 'Code deleted',
   },
+  deactivation: {
+    title: 'Deactivate instead?',
+    message: 'This code is in use, so it stays on record. Once deactivated it cannot be chosen.',
+    confirm: 'Deactivate',
+    done: 'Code deactivated',
+  },
 } as const;
