@@ -1,7 +1,8 @@
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
-import { chooseCsvFile } from '../support/imports';
+import { chooseCsvFile, chooseFile } from '../support/imports';
 import { createMachine, LONG_NAME } from '../support/records';
+import { buildWorkbook, XLSX_MEDIA_TYPE } from '../support/workbook';
 
 const REGISTER_LINES = [
   'Asset ID;Description;Category;Part of;Make',
@@ -77,4 +78,26 @@ test('import of plans', async ({ phone, organisation }) => {
   await phone.tapButton(/Day first/);
   await expect(phone.getText('1 order will be due at once.')).toBeVisible();
   await captureScreen(phone, 'import-plans-preview');
+});
+
+test('import without a connection', async ({ phone, organisation }) => {
+  await phone.signIn(organisation.planner);
+  await phone.setOffline(true);
+  await phone.openMenuEntry('Import');
+  await expect(phone.getButton('Choose file')).toBeDisabled();
+  await captureScreen(phone, 'import-offline');
+});
+
+test('import of a workbook', async ({ phone, organisation }) => {
+  await phone.signIn(organisation.planner);
+  await phone.openMenuEntry('Import');
+  await chooseFile(phone, 'All sites.xlsx', XLSX_MEDIA_TYPE, Buffer.alloc(21 * 1024 * 1024));
+  await expect(phone.getText(/^This file is larger than 20 MB/)).toBeVisible();
+  await captureScreen(phone, 'import-too-large');
+
+  const rows = REGISTER_LINES.map(line => line.split(';'));
+  const workbook = buildWorkbook({ 'North Works': rows, 'South Depot': rows.slice(0, 3) });
+  await chooseFile(phone, 'Equipment register.xlsx', XLSX_MEDIA_TYPE, workbook);
+  await phone.tapButton(/^Sheet:/);
+  await captureScreen(phone, 'import-sheets');
 });

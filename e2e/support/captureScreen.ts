@@ -52,6 +52,8 @@ export async function captureScreen({ page }: Phone, name: string) {
   }
   const viewport = page.viewportSize();
   await page.setViewportSize({ width: 320, height: 640 });
+  // `enlargeText` scales only mounted text, so the narrow layout must render first.
+  await page.waitForTimeout(ANIMATION_DURATION_MS);
   const animations = await enlargeText(page);
   await saveScreenshot(page, `narrow/${name}`);
   await animations.evaluate(list => list.forEach(animation => animation.cancel()));

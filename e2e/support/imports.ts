@@ -1,9 +1,13 @@
 import type { Phone } from './Phone';
 
-/** Answers the import's file picker with a CSV file as Excel saves it in Western Europe. */
-export async function chooseCsvFile(phone: Phone, name: string, lines: string[]) {
+/** Answers the import's file picker. */
+export async function chooseFile(phone: Phone, name: string, mimeType: string, buffer: Buffer) {
   const fileChooser = phone.page.waitForEvent('filechooser');
   await phone.tapButton('Choose file');
-  const buffer = Buffer.from(lines.join('\r\n'), 'latin1');
-  await (await fileChooser).setFiles({ name, mimeType: 'text/csv', buffer });
+  await (await fileChooser).setFiles({ name, mimeType, buffer });
+}
+
+/** Chooses a CSV file as Excel saves it in Western Europe. */
+export function chooseCsvFile(phone: Phone, name: string, lines: string[]) {
+  return chooseFile(phone, name, 'text/csv', Buffer.from(lines.join('\r\n'), 'latin1'));
 }
