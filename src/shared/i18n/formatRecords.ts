@@ -22,7 +22,7 @@ export function formatEventTitle(type: EventType, object: MaintenanceObject | un
 }
 
 export function formatCode({ code, text }: Code): string {
-  return `${code} ${text}`;
+  return joinDetails(code, text);
 }
 
 /** "every month" or "every 3 weeks" */

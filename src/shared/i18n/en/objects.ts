@@ -62,7 +62,7 @@ export const objects = {
   actions: {
     recordEvent: 'Record event',
     addPlan: 'Add plan',
-    newOrder: 'New order',
+    newOrder: 'New work order',
     addChild: 'Add child',
     openParent: 'Open parent',
     duplicate: 'Duplicate',

@@ -72,7 +72,7 @@ export const printing = {
   waitingForPrinter: 'This order is waiting to be printed on {{printer}}.',
   fileName_one: 'Work order {{number}}',
   fileName_other: '{{count}} work orders',
-  instruction: 'Choose Print in the share sheet, then this printer. {{description}}',
+  instruction: 'Choose Print in the share sheet, then this printer.\n{{description}}',
   openShareSheet: 'Continue',
   confirmation: {
     title: 'Printed?',

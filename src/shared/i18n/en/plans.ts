@@ -81,7 +81,7 @@ export const plans = {
   },
   presets: {
     recipients: { label: 'Recipient group', empty: 'No recipient groups yet' },
-    printers: { label: 'Printer preset', empty: 'No printer presets yet', none: 'Any printer' },
+    printers: { label: 'Printer', empty: 'No printers yet', none: 'Any printer' },
     addOne: 'Add one under Recipients & Printers. This plan stays as you left it.',
     askAdmin: 'Ask your administrator to add one under Recipients & Printers.',
     open: 'Open Recipients & Printers',
