@@ -7,7 +7,7 @@ import { CalibrationPill, ObjectStatusPill } from '../../../shared/components/re
 import { useIsNarrowWindow } from '../../../shared/hooks/useIsNarrowWindow';
 import { t } from '../../../shared/i18n';
 import { useRecord } from '../../../shared/store/hooks';
-import { spacing } from '../../../shared/theme';
+import { spacing, TOUCH_TARGET_SIZE } from '../../../shared/theme';
 import type { ObjectNode } from '../domain/tree';
 import { useOpenObject } from '../viewmodels/useOpenObject';
 import { DueCountPill } from './DueCountPill';
@@ -16,7 +16,6 @@ import { formatObjectDetails } from './formatObjectDetails';
 const INDENT_WIDTH = 12;
 /** A deeper node is not indented further, and names its parent instead. */
 const MAX_INDENT_DEPTH = 4;
-const TOGGLE_WIDTH = 44;
 const ICON_COLUMN_WIDTH = 44;
 
 interface Props {
@@ -36,7 +35,7 @@ export function TreeRow({ node, isMatch, hasChildren, isExpanded, onToggle }: Pr
   const hasPills = object.status !== 'active' || object.calibrationResult !== 'not_required';
   const indent = Math.min(depth, MAX_INDENT_DEPTH) * INDENT_WIDTH;
   return (
-    <View style={[styles.row, { paddingLeft: hasChildren ? indent : indent + TOGGLE_WIDTH }]}>
+    <View style={[styles.row, { paddingLeft: hasChildren ? indent : indent + TOUCH_TARGET_SIZE }]}>
       {hasChildren && (
         <Touchable
           aria-label={t(isExpanded ? 'explorer.tree.collapse' : 'explorer.tree.expand', {
@@ -94,7 +93,7 @@ export function TreeRow({ node, isMatch, hasChildren, isExpanded, onToggle }: Pr
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  toggle: { alignItems: 'center', justifyContent: 'center', width: TOGGLE_WIDTH },
+  toggle: { alignItems: 'center', justifyContent: 'center', width: TOUCH_TARGET_SIZE },
   content: {
     flex: 1,
     justifyContent: 'center',

@@ -27,7 +27,7 @@ import {
   selectOrganisation,
   selectToday,
 } from '../../../shared/store/selectors/session';
-import { darkTones, radius, type Tone } from '../../../shared/theme';
+import { darkTones, radius, spacing, type Tone } from '../../../shared/theme';
 import { selectDayPeriod, selectSyncState, type SyncState } from '../viewmodels/homeSelectors';
 
 const COUNTERS = [
@@ -114,7 +114,7 @@ export function HomeHeader(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  counter: { flexGrow: 1, flexShrink: 1, minWidth: '30%' },
-  counterCard: { gap: 0, paddingRight: 0 },
+  counter: { flexGrow: 1, flexShrink: 1, minWidth: '28%' },
+  counterCard: { gap: 0, paddingRight: spacing.sm },
   dot: { width: 8, height: 8, borderRadius: radius.round },
 });

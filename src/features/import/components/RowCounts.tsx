@@ -19,7 +19,7 @@ interface CountTileProps {
 }
 
 function CountTile({ outcome, count }: CountTileProps): ReactElement {
-  const countText = t('imports.number', { value: count });
+  const countText = t('common.number', { value: count });
   const label = t(`imports.outcomes.${outcome}`);
   return (
     <Column fill align="center" accessible role="group" aria-label={`${countText} ${label}`}>

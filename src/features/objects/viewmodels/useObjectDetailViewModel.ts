@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 
 import type { MaintenanceObject, MaintenancePlan } from '../../../shared/api/types';
-import type { Option } from '../../../shared/components';
+import type { SegmentOption } from '../../../shared/components';
 import type { ServerQuery } from '../../../shared/hooks/useServerQuery';
 import { t } from '../../../shared/i18n';
 import { useAppSelector } from '../../../shared/store/hooks';
@@ -31,7 +31,7 @@ export type TabItem =
 export interface ObjectDetailViewModel {
   tab: DetailTab;
   setTab: (tab: DetailTab) => void;
-  tabOptions: Option<DetailTab>[];
+  tabOptions: SegmentOption<DetailTab>[];
   items: TabItem[];
   historyPages: EntryPages;
   trendQuery: ServerQuery<unknown>;
@@ -71,10 +71,10 @@ export function useObjectDetailViewModel(objectId: string): ObjectDetailViewMode
     children: children.length,
     files: fileCount,
   };
-  const tabOptions = TABS.map(value => {
-    const label = t(`objects.tabs.${value}`);
-    const itemCount = itemCounts[value];
-    return { value, label: itemCount ? `${label} ${itemCount}` : label };
-  });
+  const tabOptions = TABS.map(value => ({
+    value,
+    label: t(`objects.tabs.${value}`),
+    count: itemCounts[value] === 0 ? undefined : itemCounts[value],
+  }));
   return { tab, setTab, tabOptions, items, historyPages, trendQuery };
 }

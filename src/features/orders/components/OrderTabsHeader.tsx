@@ -29,10 +29,8 @@ export function OrderTabsHeader({ viewModel }: { viewModel: OrderListViewModel }
   const filterCount = countActiveFilters(filter);
   const tabOptions = TABS.map(value => ({
     value,
-    label:
-      value === 'done'
-        ? t('orders.list.tabs.done')
-        : t(`orders.list.tabs.${value}`, { count: list.tabCounts[value] }),
+    label: t(`orders.list.tabs.${value}`),
+    count: value === 'done' ? undefined : list.tabCounts[value],
   }));
   return (
     <GradientHeader

@@ -43,7 +43,7 @@ export function formatCell(column: ReportColumn, row: ReportRow): string {
     case 'order_number':
       return formatOrderNumber({ number: Number(value) });
     case 'integer':
-      return t('reports.integer', { value: Number(value) });
+      return t('common.number', { value: Number(value) });
     case 'decimal':
       return formatDecimal(text);
     case 'percent':

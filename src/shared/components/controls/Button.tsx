@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { usePlatform } from '../../platform/PlatformContext';
 import {
   buttonGradient,
@@ -30,7 +31,7 @@ export interface ButtonProps {
   variant?: Variant;
   isPending?: boolean;
   isDisabled?: boolean;
-  /** Takes the remaining width of a `Row`. */
+  /** Takes the remaining width of a `Row`, and omits `icon` in a narrow window. */
   fill?: boolean;
 }
 
@@ -48,6 +49,7 @@ export function Button({
   const appearance = isDisabled ? 'disabled' : variant;
   const color = LABEL_COLORS[appearance];
   const indicatorColor = useForegroundColor(color);
+  const isCompact = useIsNarrowWindow() && fill;
   return (
     <Touchable
       aria-label={label}
@@ -60,7 +62,7 @@ export function Button({
         <Gradient colors={buttonGradient} style={StyleSheet.absoluteFill} />
       )}
       {isPending && <ActivityIndicator aria-hidden color={indicatorColor} />}
-      {icon && !isPending && <Icon name={icon} color={color} />}
+      {icon && !isPending && !isCompact && <Icon name={icon} color={color} />}
       <Typography variant="button" color={color} isCentered>
         {label}
       </Typography>
@@ -80,7 +82,7 @@ const useStyles = createStyles(({ colors, tones }) => ({
     borderRadius: radius.button,
     overflow: 'hidden',
   },
-  fill: { flex: 1 },
+  fill: { flex: 1, paddingHorizontal: spacing.sm },
   primary: { backgroundColor: colors.primary },
   secondary: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
   destructive: { backgroundColor: colors.destructive },

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { radius, spacing, type Tone, useTheme } from '../../theme';
 import { Icon, type IconName } from '../base/Icon';
 import { Typography } from '../base/Typography';
@@ -18,6 +19,8 @@ interface Props {
 export function Banner({ title, message, tone = 'neutral', icon, action }: Props): ReactElement {
   const backgroundColor = useTheme().tones[tone].tint;
   const isAlert = tone === 'danger';
+  const isActionBelowMessage = useIsNarrowWindow();
+  const actionButton = action && <TextButton color={tone} {...action} />;
   return (
     <Row
       role={isAlert ? 'alert' : undefined}
@@ -37,8 +40,9 @@ export function Banner({ title, message, tone = 'neutral', icon, action }: Props
         <Typography variant="caption" color={tone}>
           {message}
         </Typography>
+        {isActionBelowMessage && <Row>{actionButton}</Row>}
       </Column>
-      {action && <TextButton color={tone} {...action} />}
+      {!isActionBelowMessage && actionButton}
     </Row>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { t } from '../../i18n';
 import { createStyles } from '../../theme';
 import { Icon } from '../base/Icon';
@@ -9,8 +10,10 @@ import { Row } from '../layout/Flex';
 import { BareInput } from './BareInput';
 import { type FieldBinding, useFieldStyles } from './FieldFrame';
 
+const MAX_NARROW_PLACEHOLDER_LENGTH = 21;
+
 interface Props extends FieldBinding<string> {
-  /** The placeholder and accessible name. It lists what the search covers. */
+  /** Lists what the search covers. The accessible name, and the placeholder where it fits. */
   label: string;
   /** A button beside the field. */
   accessory?: ReactNode;
@@ -21,6 +24,7 @@ interface Props extends FieldBinding<string> {
 export function SearchField({ label, value, onChange, accessory, onSubmit }: Props): ReactElement {
   const fieldStyles = useFieldStyles();
   const styles = useStyles();
+  const isLabelTooLong = useIsNarrowWindow() && label.length > MAX_NARROW_PLACEHOLDER_LENGTH;
   return (
     <Row>
       <View style={[fieldStyles.box, styles.box]}>
@@ -28,7 +32,7 @@ export function SearchField({ label, value, onChange, accessory, onSubmit }: Pro
         <BareInput
           role="searchbox"
           aria-label={label}
-          placeholder={label}
+          placeholder={isLabelTooLong ? t('common.search') : label}
           value={value}
           onChangeText={onChange}
           autoCapitalize="none"

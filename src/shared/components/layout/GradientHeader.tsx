@@ -13,6 +13,7 @@ import { Column, Row } from './Flex';
 import { ScreenStatusBar } from './ScreenStatusBar';
 
 const MAX_LARGE_TITLE_LENGTH = 20;
+const MAX_HEADER_FONT_SCALE = 1.3;
 
 interface Props {
   title: string;
@@ -34,38 +35,49 @@ export function GradientHeader({
   const navigation = useNavigation();
   const { Gradient } = usePlatform();
   const { headerGradient } = useTheme();
-  const isTitleCompact = useIsNarrowWindow() || title.length > MAX_LARGE_TITLE_LENGTH;
+  const isNarrowWindow = useIsNarrowWindow();
+  const isSubtitleBelowActions = isNarrowWindow && !!actions;
+  const isTitleCompact = isNarrowWindow || title.length > MAX_LARGE_TITLE_LENGTH;
   const paddingTop = useSafeAreaInsets().top + spacing.md;
+  const subtitleText = !!subtitle && (
+    <Typography
+      variant="caption"
+      color="onPrimarySecondary"
+      numberOfLines={2}
+      maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+    >
+      {subtitle}
+    </Typography>
+  );
   return (
     <Gradient colors={headerGradient} style={[styles.header, { paddingTop }]}>
       <ScreenStatusBar isOnDark />
-      <Row gap="md">
-        {hasBackButton && (
-          <IconButton
-            variant="header"
-            icon="chevron-left"
-            label={t('common.back')}
-            onPress={navigation.goBack}
-          />
-        )}
-        <Column fill>
-          <Typography
-            role="heading"
-            variant={isTitleCompact ? 'heading' : 'title'}
-            color="onPrimary"
-            numberOfLines={2}
-            maxFontSizeMultiplier={1.3}
-          >
-            {title}
-          </Typography>
-          {!!subtitle && (
-            <Typography variant="caption" color="onPrimarySecondary" numberOfLines={1}>
-              {subtitle}
-            </Typography>
+      <Column gap="xs">
+        <Row gap="md">
+          {hasBackButton && (
+            <IconButton
+              variant="header"
+              icon="chevron-left"
+              label={t('common.back')}
+              onPress={navigation.goBack}
+            />
           )}
-        </Column>
-        {!!actions && <Row>{actions}</Row>}
-      </Row>
+          <Column fill>
+            <Typography
+              role="heading"
+              variant={isTitleCompact ? 'heading' : 'title'}
+              color="onPrimary"
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            >
+              {title}
+            </Typography>
+            {!isSubtitleBelowActions && subtitleText}
+          </Column>
+          {!!actions && <Row>{actions}</Row>}
+        </Row>
+        {isSubtitleBelowActions && subtitleText}
+      </Column>
       {children}
     </Gradient>
   );

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { spacing, type Tone } from '../../theme';
 import { Icon, type IconName } from '../base/Icon';
 import { IconTile } from '../base/IconTile';
@@ -16,6 +17,7 @@ export interface ListRowProps extends Omit<TouchableProps, 'children'> {
   /** Shown before the title, where `icon` does not fit the purpose. */
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** A narrow window omits the chevron, to leave its width to the text. */
   hasChevron?: boolean;
   /** Removes the limit of three lines, for text that the user can read nowhere else. */
   isTextComplete?: boolean;
@@ -37,6 +39,7 @@ export function ListRow({
   ...touchableProps
 }: ListRowProps): ReactElement {
   const maxLineCount = isTextComplete ? undefined : 3;
+  const isNarrowWindow = useIsNarrowWindow();
   const content = (
     <>
       {leading}
@@ -53,7 +56,7 @@ export function ListRow({
         {children}
       </Column>
       {trailing}
-      {hasChevron && <Icon name="chevron-right" />}
+      {hasChevron && !isNarrowWindow && <Icon name="chevron-right" />}
     </>
   );
   if (!touchableProps.onPress) {

@@ -26,10 +26,10 @@ export function HeaderObjectLink({ objectId }: { objectId: string }): ReactEleme
       <Row>
         <Icon name={OBJECT_TYPE_ICONS[object.type]} color="onPrimary" />
         <Column fill>
-          <Typography variant="label" color="onPrimary" numberOfLines={1}>
+          <Typography variant="label" color="onPrimary" numberOfLines={2}>
             {joinDetails(object.name, object.code)}
           </Typography>
-          <Typography variant="caption" color="onPrimarySecondary" numberOfLines={1}>
+          <Typography variant="caption" color="onPrimarySecondary" numberOfLines={2}>
             {formatPath(getAncestors(objects, object)) || t(`records.objectTypes.${object.type}`)}
           </Typography>
         </Column>

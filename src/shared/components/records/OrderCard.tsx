@@ -9,9 +9,10 @@ import {
   getClosingInstant,
   getDueState,
 } from '../../domain/orders';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { t } from '../../i18n';
 import { formatDay, formatDueDate } from '../../i18n/formatDates';
-import { formatOrderNumber, formatPath } from '../../i18n/formatRecords';
+import { formatOrderNumber, formatPath, joinDetails } from '../../i18n/formatRecords';
 import { useAppSelector, useRecord } from '../../store/hooks';
 import { selectObjects } from '../../store/selectors/objects';
 import { selectDueWindow } from '../../store/selectors/session';
@@ -55,6 +56,7 @@ function InsetBox({ title, detail }: { title: string; detail: string }): ReactEl
 
 function ObjectAndLocation({ objectId }: { objectId: string }): ReactElement | null {
   const objects = useAppSelector(selectObjects);
+  const isNarrowWindow = useIsNarrowWindow();
   const object = objects.get(objectId);
   if (!object) {
     return null;
@@ -63,8 +65,11 @@ function ObjectAndLocation({ objectId }: { objectId: string }): ReactElement | n
   const parent = ancestors.at(-1);
   return (
     <Row>
-      <InsetBox title={object.name} detail={object.code} />
-      {parent && (
+      <InsetBox
+        title={object.name}
+        detail={joinDetails(object.code, isNarrowWindow && parent?.name)}
+      />
+      {parent && !isNarrowWindow && (
         <InsetBox title={parent.name} detail={formatPath(ancestors.slice(0, -1)) || parent.code} />
       )}
     </Row>
@@ -99,6 +104,7 @@ export const OrderCard = memo(function OrderCard({
 }: Props): ReactElement {
   const styles = useStyles();
   const { tones } = useTheme();
+  const isNarrowWindow = useIsNarrowWindow();
   const assignee = useRecord('users', order.assigneeId);
   const timing = describeTiming(order, useAppSelector(selectDueWindow));
   return (
@@ -115,10 +121,11 @@ export const OrderCard = memo(function OrderCard({
         {isSelected === false && <Icon name="checkbox-blank-outline" size={24} />}
         <Row fill wrap gap="xs">
           <Pill label={formatOrderNumber(order)} />
+          {isNarrowWindow && <OrderStatusPill status={order.status} />}
           <OrderFlagPills order={order} />
           <WaitingPill recordId={order.id} />
         </Row>
-        <OrderStatusPill status={order.status} />
+        {!isNarrowWindow && <OrderStatusPill status={order.status} />}
       </Row>
       <Typography variant="cardTitle" numberOfLines={2}>
         {order.title}

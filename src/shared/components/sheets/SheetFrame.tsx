@@ -8,6 +8,7 @@ import { Keyboard, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackHandler } from '../../hooks/useBackHandler';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { t } from '../../i18n';
 import { createStyles, radius, spacing } from '../../theme';
 import { Typography } from '../base/Typography';
@@ -17,6 +18,7 @@ import { useSheetContainer } from './useSheetContainer';
 
 const FULL_HEIGHT = ['92%'];
 const ANIMATION = { duration: 220 };
+const MAX_LARGE_TITLE_LENGTH = 25;
 
 /** Tells a text input to use the sheet's keyboard handling. */
 export const IsInsideSheetContext = createContext(false);
@@ -78,6 +80,7 @@ export function SheetFrame({
   const topInset = useSafeAreaInsets().top + spacing.md;
   const modalRef = useRef<BottomSheetModal>(null);
   const Container = useSheetContainer();
+  const isTitleCompact = useIsNarrowWindow() || title.length > MAX_LARGE_TITLE_LENGTH;
   useBackHandler(onClose);
 
   useEffect(() => {
@@ -123,8 +126,8 @@ export function SheetFrame({
           <Column fill>
             <Typography
               role="heading"
-              variant="title"
-              numberOfLines={1}
+              variant={isTitleCompact ? 'heading' : 'title'}
+              numberOfLines={isTitleCompact ? 2 : 1}
               adjustsFontSizeToFit
               maxFontSizeMultiplier={1.3}
             >

@@ -15,6 +15,7 @@ export const common = {
   moreActions: 'More actions',
   needsConnection: 'Needs connection',
   none: 'None',
+  number: '{{value, number}}',
   retry: 'Retry',
   save: 'Save',
   showPassword: 'Show password',

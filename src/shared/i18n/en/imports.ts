@@ -4,7 +4,6 @@ export const imports = {
   step: 'Step {{stepNumber}} of 3',
   rowCount_one: '1 row',
   rowCount_other: '{{count, number}} rows',
-  number: '{{value, number}}',
   column: '{{name}} ({{letter}})',
   outcomes: {
     new: 'New',

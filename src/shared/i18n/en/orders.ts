@@ -3,12 +3,7 @@ export const orders = {
     title: 'Work Orders',
     byDueDate: 'by due date',
     latestFirst: 'latest first',
-    tabs: {
-      open: 'Open {{count, number}}',
-      due: 'Due {{count, number}}',
-      overdue: 'Overdue {{count, number}}',
-      done: 'Done',
-    },
+    tabs: { open: 'Open', due: 'Due', overdue: 'Overdue', done: 'Done' },
     search: 'Number, title or object',
     orderCount_one: '1 order',
     orderCount_other: '{{count, number}} orders',

@@ -7,7 +7,6 @@ export const reports = {
   groupedTitle: '{{source}} by {{grouping}}',
   rowCount_one: '1 row',
   rowCount_other: '{{count, number}} rows',
-  integer: '{{value, number}}',
   done: 'Done',
   yes: 'Yes',
   no: 'No',
