@@ -1,6 +1,11 @@
-import { act, renderHook } from '@testing-library/react-native';
+import { act, renderHook, screen } from '@testing-library/react-native';
 
-import { SheetProvider, useConfirmation } from '../../../src/shared/components';
+import {
+  SheetProvider,
+  ToastProvider,
+  useConfirmation,
+  useToast,
+} from '../../../src/shared/components';
 import { PlatformContext } from '../../../src/shared/platform/PlatformContext';
 import { createTestAdapters } from '../../support/adapters';
 
@@ -9,7 +14,9 @@ const QUESTION = { title: 'Printed?', message: 'Order 7', confirmLabel: 'Yes' };
 function Providers({ children }) {
   return (
     <PlatformContext value={createTestAdapters({})}>
-      <SheetProvider>{children}</SheetProvider>
+      <ToastProvider>
+        <SheetProvider>{children}</SheetProvider>
+      </ToastProvider>
     </PlatformContext>
   );
 }
@@ -22,4 +29,27 @@ it('declines a question that another one replaces', async () => {
   await act(async () => void result.current(QUESTION));
 
   expect(handleAnswer).toHaveBeenCalledWith(false);
+});
+
+describe('a question that opens over a toast', () => {
+  async function askQuestionAfterToast(message, kind) {
+    const { result } = renderHook(
+      () => ({ showToast: useToast(), askConfirmation: useConfirmation() }),
+      { wrapper: Providers },
+    );
+    await act(async () => result.current.showToast(message, kind));
+    await act(async () => void result.current.askConfirmation(QUESTION));
+  }
+
+  it('hides a success toast', async () => {
+    await askQuestionAfterToast('Plan saved', 'success');
+
+    expect(screen.queryByText('Plan saved')).not.toBeOnTheScreen();
+  });
+
+  it('keeps an error toast', async () => {
+    await askQuestionAfterToast('Not saved', 'error');
+
+    expect(screen.getByText('Not saved')).toBeOnTheScreen();
+  });
 });

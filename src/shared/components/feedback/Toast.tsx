@@ -25,6 +25,7 @@ const DURATIONS_MS: Record<ToastKind, number> = {
   notice: 6000,
   error: 6000,
 };
+const DISMISSIBLE_KINDS: ToastKind[] = ['success', 'progress'];
 const ICONS: Record<ToastKind, IconName> = {
   success: 'check-circle-outline',
   progress: 'timer-sand',
@@ -33,9 +34,15 @@ const ICONS: Record<ToastKind, IconName> = {
 };
 
 const ToastContext = createContext<ShowToast | null>(null);
+const ToastDismissalContext = createContext<(() => void) | null>(null);
 
 export function useToast(): ShowToast {
   return useRequiredContext(ToastContext, 'ToastContext');
+}
+
+/** Returns a function that hides a success or progress toast. A notice or an error stays. */
+export function useToastDismissal(): () => void {
+  return useRequiredContext(ToastDismissalContext, 'ToastDismissalContext');
 }
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
@@ -44,6 +51,11 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   const [toast, setToast] = useState<{ message: string; kind: ToastKind } | null>(null);
   const showToast = useCallback<ShowToast>(
     (message, kind = 'success') => setToast({ message, kind }),
+    [],
+  );
+  const dismissToast = useCallback(
+    () =>
+      setToast(current => (current && DISMISSIBLE_KINDS.includes(current.kind) ? null : current)),
     [],
   );
 
@@ -58,7 +70,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 
   return (
     <ToastContext value={showToast}>
-      {children}
+      <ToastDismissalContext value={dismissToast}>{children}</ToastDismissalContext>
       {/* Stays mounted, because it ignores a keyboard that opened before it. */}
       <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
         {toast && (

@@ -12,6 +12,7 @@ import { useRequiredContext } from '../../hooks/useRequiredContext';
 import { t } from '../../i18n';
 import { Typography } from '../base/Typography';
 import { Button } from '../controls/Button';
+import { useToastDismissal } from '../feedback/Toast';
 import { Sheet } from './Sheet';
 
 interface Question {
@@ -35,9 +36,14 @@ export function useConfirmation(): AskConfirmation {
 /** Hosts all sheets. Their content renders here, so it sees only the contexts above this one. */
 export function SheetProvider({ children }: { children: ReactNode }): ReactElement {
   const [question, setQuestion] = useState<PendingQuestion | null>(null);
+  const dismissToast = useToastDismissal();
   const askConfirmation = useCallback<AskConfirmation>(
-    nextQuestion => new Promise(resolve => setQuestion({ ...nextQuestion, resolve })),
-    [],
+    nextQuestion => {
+      // A toast would cover the label of the confirm button.
+      dismissToast();
+      return new Promise(resolve => setQuestion({ ...nextQuestion, resolve }));
+    },
+    [dismissToast],
   );
 
   // A question that another one replaces counts as declined, so that its caller does not hang.
