@@ -28,7 +28,7 @@ export function TimeZoneField({ value, onChange, error }: FieldBinding<string>):
         <RecordPickerSheet
           title={t('auth.timeZone.label')}
           searchLabel={t('auth.timeZone.search')}
-          items={TIME_ZONES}
+          items={[{ id: value }, ...TIME_ZONES.filter(({ id }) => id !== value)]}
           getSearchText={getTimeZoneSearchText}
           value={value}
           onChange={timeZone => onChange(timeZone ?? value)}
