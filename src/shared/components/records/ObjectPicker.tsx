@@ -6,6 +6,7 @@ import { t } from '../../i18n';
 import { joinDetails } from '../../i18n/formatRecords';
 import { useAppSelector, useRecord } from '../../store/hooks';
 import { selectObjects, selectObjectsByName } from '../../store/selectors/objects';
+import { selectCanPlan } from '../../store/selectors/session';
 import { EmptyState, type FieldFrameProps, PickerField, PickerRow } from '..';
 import { ScannerSheet } from '../scanner/ScannerSheet';
 import { OBJECT_TYPE_ICONS } from './appearance';
@@ -32,6 +33,7 @@ export function ObjectPickerSheet({
   const objectsById = useAppSelector(selectObjects);
   const sortedObjects = useAppSelector(selectObjectsByName);
   const objects = useMemo(() => sortedObjects.filter(isListed), [sortedObjects, isListed]);
+  const canPlan = useAppSelector(selectCanPlan);
   const [isScannerOpen, setIsScannerOpen] = useState(false);
   if (isScannerOpen) {
     return (
@@ -58,7 +60,7 @@ export function ObjectPickerSheet({
         <EmptyState
           icon="file-tree-outline"
           title={t('records.noObjects.title')}
-          message={t('records.noObjects.message')}
+          message={t(canPlan ? 'records.noObjects.addObject' : 'records.noObjects.askPlanner')}
         />
       }
       renderRow={(object, selection) => (

@@ -82,7 +82,11 @@ export const records = {
   assignee: 'Assignee',
   unassigned: 'Unassigned',
   objectSearch: 'Name, code or serial number',
-  noObjects: { title: 'Nothing to choose', message: 'A planner adds objects under Objects.' },
+  noObjects: {
+    title: 'Nothing to choose',
+    addObject: 'Add it under Objects first, then choose it here.',
+    askPlanner: 'A planner adds objects under Objects.',
+  },
   noCodes: {
     title: 'No codes yet',
     askAdmin: 'Ask {{names}} to add codes under Code Lists.',
