@@ -35,7 +35,7 @@ export function useObjectDeletion(object: MaintenanceObject, onRetire: () => voi
     }
     const isConfirmed = await askConfirmation({
       title: t('objects.deletion.title'),
-      message: t('objects.deletion.message', { name: object.name }),
+      message: t('objects.deletion.message', { name: object.name, code: object.code }),
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });

@@ -104,7 +104,8 @@ export const objects = {
   },
   deletion: {
     title: 'Delete this object?',
-    message: '{{name}} is deleted with its plans, photos and documents. This cannot be undone.',
+    message:
+      '{{name}} ({{code}}) is deleted with its plans, photos and documents. This cannot be undone.',
     blockedTitle: 'Cannot be deleted',
     hasChildren: 'This object contains other objects, so it can only be retired.',
     retireInstead: 'Retire instead',
