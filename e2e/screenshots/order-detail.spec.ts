@@ -69,5 +69,6 @@ test('order outputs', async ({ phone, demoPlant }) => {
 
   await phone.tapButton('More actions');
   await phone.tapButton('E-mail PDF');
+  await expect(phone.getSheet('Send to')).toBeVisible();
   await captureScreen(phone, 'order-email');
 });
