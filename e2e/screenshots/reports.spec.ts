@@ -80,6 +80,6 @@ test('report templates', async ({ phone, organisation }) => {
   await captureScreen(phone, 'report-empty-long-name');
 
   await phone.tapButton('Back');
-  await phone.tapButton(/^More actions for Quarterly/);
+  await phone.tapButton(`More actions for ${LONG_NAME}`);
   await captureScreen(phone, 'reports-template-menu');
 });
